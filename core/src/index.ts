@@ -1,0 +1,17 @@
+export * from "./dates";
+export * from "./limits";
+export * from "./questionnaire/instruments";
+export * from "./questionnaire/scoring";
+export * from "./recurrence";
+export * from "./sampling";
+export * from "./schemas/account";
+export * from "./schemas/errors";
+export * as field from "./schemas/fields";
+export { LANGUAGES, SETTINGS, type Language, type Setting } from "./schemas/fields";
+export * from "./schemas/patient";
+export * from "./schemas/questionnaire";
+export * from "./schemas/rewards";
+export * from "./schemas/sampling";
+export * from "./schemas/sync";
+export * from "./schemas/tasks";
+export * from "./schemas/team";
