@@ -25,4 +25,4 @@ export async function buildServer(outfile) {
   });
 }
 
-if (process.argv[1] === here("build.mjs")) await buildServer(here("../dist/server.mjs"));
+if (process.argv[1] === here("build.mjs")) void buildServer(here("../dist/server.mjs"));
