@@ -12,6 +12,9 @@ export async function buildServer(outfile) {
     platform: "node",
     target: "node20",
     format: "esm",
+    // Node keeps the source in memory. Names stay as they are, for stack traces.
+    minifyWhitespace: true,
+    lineLimit: 200,
     external: ["better-sqlite3", "@node-rs/argon2"],
     // The bundled CommonJS packages require Node's own modules.
     banner: {

@@ -52,7 +52,9 @@ test.each([
   expect(await nobody.post("/auth/magic-link", { email, language })).toEqual({ delivery: "mail" });
   const { from, to, raw } = inbox.at(-1);
   expect([from, to]).toEqual(["focus@example.org", [email]]);
-  const [first, link] = fromQuotedPrintable(raw.slice(raw.indexOf("\r\n\r\n") + 4)).split("\r\n");
+  const body = raw.slice(raw.indexOf("\r\n\r\n") + 4);
+  const isEncoded = raw.includes("Content-Transfer-Encoding: quoted-printable");
+  const [first, link] = (isEncoded ? fromQuotedPrintable(body) : body).split("\r\n");
   expect(first).toBe(opening);
   const fields = Object.fromEntries(new URLSearchParams(new URL(link).hash.slice(1)));
   expect((await nobody.post("/auth/magic-link", fields)).user.email).toBe(email);

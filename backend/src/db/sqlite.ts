@@ -48,6 +48,8 @@ export function connectSqlite(file: string): Db {
   const database = new Database(file);
   // FULL syncs each commit to disk; secure_delete overwrites deleted rows.
   database.exec("pragma synchronous = FULL; pragma foreign_keys = ON; pragma secure_delete = ON");
+  // 2 MB in place of 16: the system caches the file as well.
+  database.exec("pragma cache_size = -2000");
   const statements = new Map<string, SqliteStatement>();
   const prepare = (text: string): SqliteStatement => {
     const cached = statements.get(text);
