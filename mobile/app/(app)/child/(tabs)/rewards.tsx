@@ -1,0 +1,1 @@
+export { ChildRewardsScreen as default } from "@/components/rewards/rewards-screens";

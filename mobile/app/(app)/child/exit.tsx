@@ -1,0 +1,1 @@
+export { ExitScreen as default } from "@/components/child/exit-screen";

@@ -1,0 +1,1 @@
+export { AssessmentsScreen as default } from "@/components/assessments/assessments-screen";

@@ -1,0 +1,1 @@
+export { SamplingScreen as default } from "@/components/sampling/sampling-screen";

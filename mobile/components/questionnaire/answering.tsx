@@ -1,0 +1,145 @@
+import { ITEM_COUNT, WORDINGS } from "@focus/core";
+import { router } from "expo-router";
+import { useEffect, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Line, Pile } from "@/components/ui/layout";
+import { Problem } from "@/components/ui/notice";
+import { Frame, Header, useScreenStyles } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { useAction } from "@/lib/hooks/use-action";
+import { useAccount, useDeviceState } from "@/lib/hooks/use-runtime";
+import { useLanguage } from "@/lib/language/language";
+import { errorText } from "@/lib/language/messages";
+import { feelChoice, feelSuccess } from "@/lib/platform/haptics";
+import { isScreenReaderOn } from "@/lib/platform/host";
+import { patientHref, recordHref } from "@/lib/routes";
+import type { Draft } from "@/lib/store/account-state";
+import { themedStyles } from "@/lib/theme/theme";
+import { ItemPage } from "./item-page";
+import { ReviewPage } from "./review-page";
+import { REVIEW, usePages } from "./use-pages";
+
+/** The 18 items and the review. Going back from the first item calls `onLeave`. */
+export function Answering({ first, onLeave }: { first: Draft; onLeave(): void }): ReactNode {
+  const styles = useStyles();
+  const { column } = useScreenStyles();
+  const { t, language } = useLanguage();
+  const { questionnaires } = useAccount();
+  const autoAdvance = useDeviceState(({ preferences }) => preferences.autoAdvance);
+  const [draft, setDraft] = useState(first);
+  const [saveError, setSaveError] = useState<string | null>(null);
+  const [screenReader, setScreenReader] = useState(false);
+  const [fromReview, setFromReview] = useState(false);
+  const pages = usePages(draft.answers.length);
+  const submitting = useAction();
+  const { index } = pages;
+  const wording = WORDINGS[draft.instrument][language];
+
+  useEffect(() => void isScreenReaderOn().then(setScreenReader), [index]);
+
+  function choose(answer: number, how: "press" | "arrow"): void {
+    const next = { ...draft, answers: Object.assign([...draft.answers], { [index]: answer }) };
+    setDraft(next);
+    feelChoice();
+    questionnaires.save(next).then(
+      () => setSaveError(null),
+      (error: unknown) => setSaveError(errorText(t, error)),
+    );
+    if (how === "press" && pages.fresh && autoAdvance && !screenReader) pages.advanceSoon();
+    else pages.stay();
+  }
+
+  function turn(to: number, toReturn = false): void {
+    setFromReview(toReturn);
+    if (to < 0) onLeave();
+    else pages.go(to);
+  }
+
+  async function submit(): Promise<void> {
+    await questionnaires.submit(draft, wording.id);
+    router.replace(recordHref(draft.patientId, "result", draft.id));
+    feelSuccess();
+  }
+
+  const title = t(index === REVIEW ? "questionnaire.review" : "questionnaire.title");
+  const position = t("questionnaire.position", {
+    number: Math.min(index + 1, ITEM_COUNT),
+    total: ITEM_COUNT,
+  });
+  return (
+    <Frame title={title}>
+      <Header
+        title={title}
+        back={patientHref(draft.patientId)}
+        end={
+          index < REVIEW && (
+            <Text kind="strong" colour="quiet">
+              {position}
+            </Text>
+          )
+        }
+      />
+      <View style={[column, styles.edges]}>
+        <View
+          role="progressbar"
+          aria-label={t("questionnaire.progress")}
+          aria-valuemin={0}
+          aria-valuemax={ITEM_COUNT}
+          aria-valuenow={draft.answers.length}
+          style={styles.track}
+        >
+          <View style={[styles.done, { width: `${(100 * draft.answers.length) / ITEM_COUNT}%` }]} />
+        </View>
+      </View>
+      {index === REVIEW ? (
+        <ReviewPage
+          wording={wording}
+          answers={draft.answers}
+          held={pages.held}
+          onChange={(item) => turn(item, true)}
+        />
+      ) : (
+        <ItemPage
+          wording={wording}
+          index={index}
+          position={position}
+          answer={draft.answers[index]}
+          held={pages.held}
+          onChoose={choose}
+        />
+      )}
+      <Pile gap={8} style={[column, styles.edges, styles.footer]}>
+        <Problem text={submitting.error ?? saveError} />
+        <Line gap={12}>
+          <Button grow label={t("questionnaire.back")} onPress={() => turn(index - 1)} />
+          {index === REVIEW ? (
+            <Button
+              key="submit"
+              grow
+              kind="filled"
+              label={t("questionnaire.submit")}
+              disabled={pages.held}
+              onPress={() => submitting.run(submit)}
+            />
+          ) : (
+            <Button
+              grow
+              kind="filled"
+              label={t("questionnaire.next")}
+              disabled={index >= draft.answers.length}
+              onPress={() => turn(fromReview ? REVIEW : index + 1)}
+            />
+          )}
+        </Line>
+      </Pile>
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  edges: { paddingHorizontal: 16 },
+  track: { height: 6, borderRadius: 3, overflow: "hidden", backgroundColor: colours.sunken },
+  done: { height: 6, backgroundColor: colours.accent },
+  footer: { paddingTop: 8, paddingBottom: 12 },
+}));

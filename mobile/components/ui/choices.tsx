@@ -1,0 +1,140 @@
+import { useRef, type ReactNode } from "react";
+import { View } from "react-native";
+import { moveFocusTo } from "@/lib/platform/host";
+import { themedStyles } from "@/lib/theme/theme";
+import { Icon } from "./icon";
+import { Text } from "./text";
+import { Touchable, type KeyPress } from "./touchable";
+
+export interface Option<T> {
+  value: T;
+  label: string;
+  /** A picture. In the `boxes` look it stands in place of the label. */
+  picture?: ReactNode;
+}
+
+export type Look = "chips" | "segments" | "answers" | "boxes" | "pictures";
+
+interface Props<T> {
+  label: string;
+  options: readonly Option<T>[];
+  value: T | null | undefined;
+  onChange(value: T, how: "press" | "arrow"): void;
+  look?: Look;
+  /** Ignores presses without looking any different. */
+  held?: boolean;
+}
+
+const STEPS: Record<string, number> = { ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
+
+/** A radio group. One tab stop; arrow keys move the choice. */
+export function Choices<T extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  look = "chips",
+  held,
+}: Props<T>): ReactNode {
+  const styles = useChoiceStyles();
+  const radios = useRef<(View | null)[]>([]);
+  const chosen = options.findIndex((option) => option.value === value);
+
+  function step(event: KeyPress, from: number): void {
+    const by = STEPS[event.key];
+    if (!by) return;
+    event.preventDefault();
+    const to = (from + by + options.length) % options.length;
+    const [option, radio] = [options[to], radios.current[to]];
+    if (!option || !radio) return;
+    onChange(option.value, "arrow");
+    moveFocusTo(radio);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, styles[`${look}Group`]]}>
+      {options.map((option, index) => (
+        <Touchable
+          key={option.value}
+          ref={(radio) => void (radios.current[index] = radio)}
+          role="radio"
+          label={option.label}
+          aria-checked={index === chosen}
+          tabIndex={index === Math.max(chosen, 0) ? 0 : -1}
+          disabled={held}
+          onPress={() => onChange(option.value, "press")}
+          onKey={(event) => step(event, index)}
+          style={[
+            styles.option,
+            styles[look],
+            index === chosen && (look === "segments" ? styles.raised : styles.chosen),
+          ]}
+        >
+          <OptionFace look={look} option={option} chosen={index === chosen} />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+export function OptionFace<T>({
+  look,
+  option,
+  chosen,
+}: {
+  look: Look;
+  option: Option<T>;
+  chosen: boolean;
+}): ReactNode {
+  const styles = useChoiceStyles();
+  if (look === "boxes" && option.picture) return option.picture;
+  return (
+    <>
+      {look === "answers" && <View style={[styles.dot, chosen && styles.chosenDot]} />}
+      {option.picture ?? (look === "chips" && chosen && <Icon name="check" size={14} />)}
+      <Text kind={look === "answers" || look === "boxes" ? "strong" : "label"} centred={look !== "answers"}>
+        {option.label}
+      </Text>
+    </>
+  );
+}
+
+export const useChoiceStyles = themedStyles(({ colours, shape }) => ({
+  group: { flexDirection: "row", flexWrap: "wrap", gap: 8, maxWidth: "100%" },
+  option: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    minWidth: 44,
+    maxWidth: "100%",
+    minHeight: shape.target,
+    paddingVertical: 4,
+    borderWidth: 1.5,
+    borderColor: "transparent",
+    borderRadius: shape.control,
+    backgroundColor: colours.sunken,
+  },
+  chosen: { backgroundColor: colours.accentTint, borderColor: colours.accent },
+  raised: { backgroundColor: colours.card, borderColor: colours.outline },
+  chipsGroup: {},
+  chips: { paddingHorizontal: 14, borderRadius: shape.target / 2 },
+  segmentsGroup: { gap: 0, padding: 3, borderRadius: shape.control + 2, backgroundColor: colours.sunken },
+  segments: { flexGrow: 1, paddingHorizontal: 10, borderWidth: 1 },
+  boxesGroup: { gap: 4 },
+  boxes: { flexGrow: 1, maxWidth: 96 },
+  picturesGroup: {},
+  pictures: { flexDirection: "column", flexGrow: 1, minWidth: "30%", padding: 8, paddingVertical: 12 },
+  answersGroup: { flexDirection: "column", flexWrap: "nowrap" },
+  answers: {
+    justifyContent: "flex-start",
+    gap: 14,
+    minHeight: 58,
+    paddingHorizontal: 18,
+    borderRadius: 14,
+    borderColor: colours.hairline,
+    backgroundColor: colours.card,
+  },
+  dot: { width: 22, height: 22, borderRadius: 11, borderWidth: 2, borderColor: colours.outline },
+  chosenDot: { borderWidth: 7, borderColor: colours.accent },
+}));
