@@ -140,7 +140,11 @@ describe("when a member can answer", () => {
   const at = (time, ...responses) =>
     core.availabilityOf(
       "me",
-      { schedules, responses: responses.map((each) => ({ respondentId: "me", ...each })) },
+      {
+        schedules,
+        memberships: [{ userId: "me", joinedAt: "2027-03-01T14:00:00.000Z" }],
+        responses: responses.map((each) => ({ respondentId: "me", ...each })),
+      },
       Date.parse(time),
     );
 
@@ -148,6 +152,15 @@ describe("when a member can answer", () => {
     expect(at("2027-03-15T10:00-04:00").open.id).toBe("sunday");
     expect(at("2027-03-15T10:00-04:00", { scheduleId: "sunday" }).open.id).toBe("monday");
     expect(at("2027-03-16T09:00-04:00").open).toBeUndefined();
+  });
+
+  test("the first window is open on a device whose clock is behind the server's", () => {
+    const first = window("first", "2027-03-01T09:00-05:00");
+    const memberships = [{ userId: "me", joinedAt: first.windowStart }];
+    const behind = Date.parse("2027-03-01T08:57-05:00");
+    expect(core.availabilityOf("me", { schedules: [first], responses: [], memberships }, behind).open).toBe(
+      first,
+    );
   });
 
   test("the manual answer comes back on Monday", () => {

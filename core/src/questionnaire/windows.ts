@@ -1,5 +1,6 @@
 import { addDays, localDate, mondayOf, toInstant, DAY_MS } from "../dates";
 import type { AssessmentResponse, Schedule } from "../schemas/questionnaire";
+import type { Records } from "../schemas/sync";
 
 export type WindowState = "upcoming" | "open" | "answered" | "missed";
 
@@ -26,9 +27,12 @@ export interface Availability {
 /** When one respondent can answer about one patient. */
 export function availabilityOf(
   respondentId: string,
-  { schedules, responses }: { schedules: readonly Schedule[]; responses: readonly AssessmentResponse[] },
-  now: number,
+  { schedules, responses, memberships }: Pick<Records, "schedules" | "responses" | "memberships">,
+  deviceNow: number,
 ): Availability {
+  // The first window opens on joining, by the server's clock. A device that runs behind must see it open too.
+  const joinedAt = memberships.find(({ userId }) => userId === respondentId)?.joinedAt;
+  const now = joinedAt ? Math.max(deviceNow, Date.parse(joinedAt)) : deviceNow;
   const instant = toInstant(now);
   const monday = mondayOf(localDate(now));
   const own = responses.filter((response) => response.respondentId === respondentId);

@@ -76,7 +76,7 @@ function Result({ response }: { response: AssessmentResponse }): ReactNode {
         {previous && previous.setting !== response.setting && (
           <Text kind="small">{t("result.otherSetting", { setting: t(`setting.${previous.setting}`) })}</Text>
         )}
-        {previous && previous.wording !== response.wording && (
+        {previous?.wording && response.wording && previous.wording !== response.wording && (
           <Text kind="small">{t("result.otherWording")}</Text>
         )}
       </Notice>

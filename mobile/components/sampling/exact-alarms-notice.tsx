@@ -11,7 +11,7 @@ export function ExactAlarmsNotice(): ReactNode {
   const { t } = useLanguage();
   if (Platform.OS !== "android" || Platform.Version < ANDROID_12) return null;
   return (
-    <Notice text={t("reminders.exact")}>
+    <Notice tone="card" text={t("reminders.exact")}>
       <Button
         kind="link"
         label={t("reminders.openExact")}

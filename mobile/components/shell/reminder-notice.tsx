@@ -15,7 +15,7 @@ export function ReminderNotice({ askOnly }: { askOnly?: boolean }): ReactNode {
 
   if (wanted && permission === "undetermined") {
     return (
-      <Notice text={t("reminders.ask")}>
+      <Notice tone="card" text={t("reminders.ask")}>
         <Button
           kind="link"
           icon="reminder"
@@ -27,7 +27,7 @@ export function ReminderNotice({ askOnly }: { askOnly?: boolean }): ReactNode {
   }
   if (!wanted || permission !== "denied" || askOnly) return null;
   return (
-    <Notice text={t("reminders.denied")}>
+    <Notice tone="card" text={t("reminders.denied")}>
       {Platform.OS !== "web" && (
         <Button kind="link" label={t("reminders.openSettings")} onPress={() => void Linking.openSettings()} />
       )}

@@ -19,7 +19,7 @@ interface Props<T> {
   label: string;
   options: readonly Option<T>[];
   value: T | null | undefined;
-  onChange(value: T, how: "press" | "arrow"): void;
+  onChange(value: NoInfer<T>, how: "press" | "arrow"): void;
   look?: Look;
   /** Ignores presses without looking any different. */
   held?: boolean;

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from "react";
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 import { useTheme } from "@/lib/theme/theme";
-import type { Colour, TypeStyle } from "@/lib/theme/tokens";
+import { growthLimit, type Colour, type TypeStyle } from "@/lib/theme/tokens";
 
 interface Props extends TextProps {
   kind?: TypeStyle;
@@ -20,6 +20,7 @@ export function Text({ kind = "body", colour, level, centred, grow, style, ...re
   const tinted = colour && { color: colours[colour] };
   return (
     <NativeText
+      maxFontSizeMultiplier={growthLimit(kind)}
       {...heading}
       {...rest}
       style={[styles.fit, type[kind], tinted, centred && styles.centred, grow && styles.grow, style]}

@@ -6,8 +6,7 @@ import { useAccountState, useNow } from "./use-runtime";
 
 export function useAvailability(): Availability {
   const { view, me } = usePatient();
-  const { schedules, responses } = view;
-  return availabilityOf(me.userId, { schedules, responses }, useNow());
+  return availabilityOf(me.userId, view, useNow());
 }
 
 export function useDraft(): Draft | undefined {

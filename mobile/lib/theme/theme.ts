@@ -1,7 +1,16 @@
 import { createContext, useContext } from "react";
 import { PixelRatio, Platform, StyleSheet, type TextStyle } from "react-native";
 import { pageTextScale } from "../platform/host";
-import { CHILD_FONT, COLOURS, SHAPES, TYPE, type Colours, type Scheme, type TypeStyle } from "./tokens";
+import {
+  CHILD_FONT,
+  COLOURS,
+  growthLimit,
+  SHAPES,
+  TYPE,
+  type Colours,
+  type Scheme,
+  type TypeStyle,
+} from "./tokens";
 
 export interface Theme {
   scheme: Scheme;
@@ -16,8 +25,8 @@ export const textScale = (): number => pageTextScale * PixelRatio.getFontScale()
 
 function build(scheme: Scheme, child: boolean): Theme {
   const shape = SHAPES[child ? "child" : "adult"];
-  const scale = shape.text * pageTextScale;
   const styles = Object.entries(TYPE).map(([name, { size, line, font }]) => {
+    const scale = shape.text * Math.min(pageTextScale, growthLimit(name as TypeStyle) ?? Infinity);
     const family = child ? CHILD_FONT : font;
     const fontFamily = Platform.OS === "web" ? `${family}, system-ui, sans-serif` : family;
     return [

@@ -64,6 +64,10 @@ export const TYPE = {
 } as const;
 export type TypeStyle = keyof typeof TYPE;
 
+/** Type that is already large grows less with the user's text size, so that its words stay whole. */
+export const growthLimit = (style: TypeStyle): number | undefined =>
+  TYPE[style].size >= 22 ? 1.6 : undefined;
+
 export const CHILD_FONT = "Nunito_700Bold";
 
 export const SHAPES = {

@@ -1,0 +1,100 @@
+import {
+  answerAll,
+  answerItems,
+  button,
+  expect,
+  expectAccessible,
+  field,
+  openPatient,
+  PASSWORD,
+  radio,
+  tab,
+  test,
+  text,
+  tile,
+} from "./support";
+
+async function startAsNewUser(page, server, birthDate) {
+  await page.goto(server.url);
+  await radio(page, "Create account").click();
+  await field(page, "Name").fill("Ana");
+  await field(page, "Email").fill(" Ana@Example.org ");
+  await page.getByLabel("Password", { exact: true }).fill(PASSWORD);
+  await button(page, "Create account").click();
+  await expect(text(page, "No patients yet")).toBeVisible();
+  await button(page, "Add patient").click();
+  await field(page, "Name").fill("Deniz");
+  await page.getByLabel("Birth date").fill(birthDate);
+}
+
+test("a new account's patient aged 8 opens in child mode", async ({ page, server }) => {
+  await startAsNewUser(page, server, "2018-05-01");
+  await page.getByLabel("PIN", { exact: true }).fill("1234");
+  await button(page, "Save").click();
+  await expect(page.getByRole("tab")).toHaveText(["Today", "Rewards"]);
+});
+
+test("SNAP all 2 is 2.0 high, and all 1 after it is −1.0", async ({ page, server }) => {
+  await startAsNewUser(page, server, "2012-05-01");
+  await button(page, "Save").click();
+  await answerAll(page, () => "Quite a bit");
+  for (const name of ["Inattention", "Hyperactivity"])
+    await expect(tile(page, name)).toContainText(/2\.0.*high/);
+  await expect(text(page, "No earlier result")).toBeVisible();
+  await button(page, "Done").click();
+  await tab(page, "Assessments").click();
+  await answerAll(page, () => "Just a little");
+  await expect(tile(page, "Inattention")).toContainText("−1.0");
+  await page.reload();
+  for (const name of ["Inattention", "Hyperactivity"])
+    await expect(tile(page, name)).toContainText(/1\.0.*typical.*−1\.0/);
+  await expectAccessible(page);
+  await button(page, "Done").click();
+  await tab(page, "Assessments").click();
+  await expect(text(page, "Done for now")).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("ASRS with items 1-9 at 4 scores 28 and 8", async ({ page, server }) => {
+  await startAsNewUser(page, server, "1990-05-01");
+  await page.getByRole("switch", { name: "This is me" }).click();
+  await button(page, "Save").click();
+  await answerAll(page, (item) => (item <= 9 ? "Very often" : "Never"));
+  await expect(tile(page, "Inattention")).toContainText("28/ 36");
+  await expect(tile(page, "Hyperactivity")).toContainText("impulsivity8/ 36");
+});
+
+test("a double tap answers one item, and a reload after 11 continues at 12", async ({ page, server }) => {
+  await openPatient(page, server);
+  await button(page, "Answer now").click();
+  await expectAccessible(page);
+  await button(page, "Start").click();
+  await expectAccessible(page);
+  await radio(page, "Very much").dblclick();
+  await answerItems(page, () => "Not at all", 2, 11);
+  await expect(text(page, "12 of 18")).toBeVisible();
+  await page.reload();
+  await button(page, "Continue").click();
+  await expect(text(page, "12 of 18")).toBeVisible();
+  await expect(button(page, "Next")).toBeDisabled();
+});
+
+test("by keyboard with the network off, then sent once", async ({ page, context, server }) => {
+  const { records } = await openPatient(page, server);
+  await context.setOffline(true);
+  await button(page, "Answer now").press("Enter");
+  await button(page, "Start").press("Enter");
+  for (let item = 1; item <= 18; item++) {
+    await expect(text(page, new RegExp(`^${item} of 18$`))).toBeVisible();
+    await expect(radio(page, "Not at all")).toBeEnabled();
+    for (const key of ["Tab", "ArrowDown", "Space"]) await page.keyboard.press(key);
+  }
+  await expect(button(page, "Submit")).toBeEnabled();
+  await expectAccessible(page);
+  await button(page, "Submit").press("Enter");
+  await expect(tile(page, "Inattention")).toContainText(/1\.0.*typical/);
+  server.faults.loseReplies = 1;
+  await context.setOffline(false);
+  await expect(page.getByText(/syncing/i)).toHaveCount(0, { timeout: 70_000 });
+  expect((await records("responses")).items).toHaveLength(1);
+});
