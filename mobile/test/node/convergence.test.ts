@@ -1,5 +1,5 @@
 import { localDate, DAY_MS } from "@focus/core";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import { addNote, addTask, newHelper, newOwner, startWorld, submit, type Network } from "./world";
 
