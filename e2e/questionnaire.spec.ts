@@ -4,28 +4,14 @@ import {
   button,
   expect,
   expectAccessible,
-  field,
   openPatient,
-  PASSWORD,
   radio,
+  startAsNewUser,
   tab,
   test,
   text,
   tile,
 } from "./support";
-
-async function startAsNewUser(page, server, birthDate) {
-  await page.goto(server.url);
-  await radio(page, "Create account").click();
-  await field(page, "Name").fill("Ana");
-  await field(page, "Email").fill(" Ana@Example.org ");
-  await page.getByLabel("Password", { exact: true }).fill(PASSWORD);
-  await button(page, "Create account").click();
-  await expect(text(page, "No patients yet")).toBeVisible();
-  await button(page, "Add patient").click();
-  await field(page, "Name").fill("Deniz");
-  await page.getByLabel("Birth date").fill(birthDate);
-}
 
 test("a new account's patient aged 8 opens in child mode", async ({ page, server }) => {
   await startAsNewUser(page, server, "2018-05-01");

@@ -105,3 +105,16 @@ export async function expectAccessible(page) {
     expect.soft(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`)).toEqual([]);
   }
 }
+
+export async function startAsNewUser(page, server, birthDate) {
+  await page.goto(server.url);
+  await radio(page, "Create account").click();
+  await field(page, "Name").fill("Ana");
+  await field(page, "Email").fill(" Ana@Example.org ");
+  await page.getByLabel("Password", { exact: true }).fill(PASSWORD);
+  await button(page, "Create account").click();
+  await expect(text(page, "No patients yet")).toBeVisible();
+  await button(page, "Add patient").click();
+  await field(page, "Name").fill("Deniz");
+  await page.getByLabel("Birth date").fill(birthDate);
+}

@@ -4,7 +4,8 @@ import { Text } from "react-native";
 import type { Option } from "@/components/ui/choices";
 import { Glyph } from "@/components/ui/glyph";
 
-export const MOOD_FACES = ["😢", "🙁", "😐", "🙂", "😄"];
+/** The selector asks for the colour picture, where a text font also has the face. */
+export const MOOD_FACES = ["😢", "🙁", "😐", "🙂", "😄"].map((face) => `${face}\ufe0f`);
 
 /** A child who barely reads rates by pictures: from cloudy to clear, and from a tortoise to a rocket. */
 const CHILD_PICTURES: Record<Rating, readonly string[]> = {

@@ -122,7 +122,7 @@ export const useChoiceStyles = themedStyles(({ colours, shape }) => ({
   segmentsGroup: { gap: 0, padding: 3, borderRadius: shape.control + 2, backgroundColor: colours.sunken },
   segments: { flexGrow: 1, paddingHorizontal: 10, borderWidth: 1 },
   boxesGroup: { gap: 4 },
-  boxes: { flexGrow: 1, maxWidth: 96 },
+  boxes: { flexGrow: 1, flexBasis: "17%" },
   picturesGroup: {},
   pictures: { flexDirection: "column", flexGrow: 1, minWidth: "30%", padding: 8, paddingVertical: 12 },
   answersGroup: { flexDirection: "column", flexWrap: "nowrap" },
