@@ -1,8 +1,8 @@
 import { ACTIVITIES, type Activity, type Rating } from "@focus/core";
 import type { TFunction } from "i18next";
-import { Text } from "react-native";
 import type { Option } from "@/components/ui/choices";
 import { Glyph } from "@/components/ui/glyph";
+import { Text } from "@/components/ui/text";
 
 /** The selector asks for the colour picture, where a text font also has the face. */
 export const MOOD_FACES = ["😢", "🙁", "😐", "🙂", "😄"].map((face) => `${face}\ufe0f`);
@@ -46,7 +46,7 @@ export const ratingOptions = (t: TFunction, rating: Rating, child: boolean): Opt
       value,
       label: rating === "mood" ? t(`mood.${value}`) : String(value),
       picture: picture && (
-        <Text allowFontScaling={false} style={{ fontSize: child ? 32 : 26 }}>
+        <Text allowFontScaling={false} style={{ fontSize: child ? 32 : 26, lineHeight: child ? 42 : 34 }}>
           {picture}
         </Text>
       ),
