@@ -24,9 +24,10 @@ export function NotesScreen(): ReactNode {
   const isOlder = (note: Note): boolean => !notes.some(({ id }) => id === note.id);
 
   async function loadOlder(after: string | undefined): Promise<void> {
-    const page = await requests.list("notes", patient.id, { after });
+    let page = await requests.list("notes", patient.id, { after });
+    while (page.next && !page.items.some(isOlder))
+      page = await requests.list("notes", patient.id, { after: page.next });
     const found = page.items.filter(isOlder);
-    if (found.length === 0 && page.next) return loadOlder(page.next);
     setOlder((held) => [...held, ...found]);
     setNext(page.next);
   }

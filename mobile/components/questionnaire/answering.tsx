@@ -2,6 +2,7 @@ import { ITEM_COUNT, WORDINGS } from "@focus/core";
 import { router } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { Button } from "@/components/ui/button";
 import { Line, Pile } from "@/components/ui/layout";
 import { Problem } from "@/components/ui/notice";
@@ -43,7 +44,7 @@ export function Answering({ first, onLeave }: { first: Draft; onLeave(): void })
     setDraft(next);
     feelChoice();
     questionnaires.save(next).then(
-      () => setSaveError(null),
+      () => saveError && setSaveError(null),
       (error: unknown) => setSaveError(errorText(t, error)),
     );
     if (how === "press" && pages.fresh && autoAdvance && !screenReader) pages.advanceSoon();
@@ -55,6 +56,8 @@ export function Answering({ first, onLeave }: { first: Draft; onLeave(): void })
     if (to < 0) onLeave();
     else pages.go(to);
   }
+
+  const revisit = useLatestCallback((item: number) => turn(item, true));
 
   async function submit(): Promise<void> {
     await questionnaires.submit(draft, wording.id);
@@ -93,12 +96,7 @@ export function Answering({ first, onLeave }: { first: Draft; onLeave(): void })
         </View>
       </View>
       {index === REVIEW ? (
-        <ReviewPage
-          wording={wording}
-          answers={draft.answers}
-          held={pages.held}
-          onChange={(item) => turn(item, true)}
-        />
+        <ReviewPage wording={wording} answers={draft.answers} held={pages.held} onChange={revisit} />
       ) : (
         <ItemPage
           wording={wording}

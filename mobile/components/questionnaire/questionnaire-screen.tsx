@@ -1,19 +1,24 @@
 import { useState, type ReactNode } from "react";
-import { useDraft } from "@/lib/hooks/use-questionnaire";
-import { useNow } from "@/lib/hooks/use-runtime";
+import { usePatient } from "@/lib/hooks/use-patient";
+import { useAccount, useRuntime } from "@/lib/hooks/use-runtime";
 import type { Draft } from "@/lib/store/account-state";
-import { isStale } from "@/lib/store/drafts";
+import { draftFor, isStale } from "@/lib/store/drafts";
 import { Answering } from "./answering";
 import { StartPage } from "./start-page";
 
 /** With `resume`, a recent draft opens at its first unanswered item and not at the start page. */
 export function QuestionnaireScreen({ resume }: { resume: boolean }): ReactNode {
-  const saved = useDraft();
-  const now = useNow();
-  const [draft, setDraft] = useState<Draft | null>(resume && saved && !isStale(saved, now) ? saved : null);
+  const { view } = usePatient();
+  const { store } = useAccount();
+  const { clock } = useRuntime();
+  // Read once, not followed: each answer changes the stored draft.
+  const [draft, setDraft] = useState<Draft | null>(() => {
+    const saved = draftFor(store.getState().drafts, view, clock.getState());
+    return resume && saved && !isStale(saved, clock.getState()) ? saved : null;
+  });
   return draft ? (
     <Answering first={draft} onLeave={() => setDraft(null)} />
   ) : (
-    <StartPage saved={saved} onStart={setDraft} />
+    <StartPage onStart={setDraft} />
   );
 }

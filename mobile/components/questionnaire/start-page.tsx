@@ -12,7 +12,7 @@ import { Screen } from "@/components/ui/screen";
 import { Hint, Text } from "@/components/ui/text";
 import { Toggle } from "@/components/ui/toggle";
 import { usePatient } from "@/lib/hooks/use-patient";
-import { useAvailability } from "@/lib/hooks/use-questionnaire";
+import { useAvailability, useDraft } from "@/lib/hooks/use-questionnaire";
 import { useAccount, useDeviceState, useNow, useRuntime } from "@/lib/hooks/use-runtime";
 import { useLanguage } from "@/lib/language/language";
 import { patientHref } from "@/lib/routes";
@@ -20,7 +20,7 @@ import type { Draft } from "@/lib/store/account-state";
 import { isStale } from "@/lib/store/drafts";
 import { nextChanceText } from "./window-card";
 
-export function StartPage({ saved, onStart }: { saved?: Draft; onStart(draft: Draft): void }): ReactNode {
+export function StartPage({ onStart }: { onStart(draft: Draft): void }): ReactNode {
   const tools = useLanguage();
   const { t, format } = tools;
   const { view, me } = usePatient();
@@ -28,6 +28,7 @@ export function StartPage({ saved, onStart }: { saved?: Draft; onStart(draft: Dr
   const { device } = useRuntime();
   const autoAdvance = useDeviceState(({ preferences }) => preferences.autoAdvance);
   const availability = useAvailability();
+  const saved = useDraft();
   const now = useNow();
   const [setting, setSetting] = useState(saved?.setting ?? me.setting);
   const { id, name, instrument } = view.patient;

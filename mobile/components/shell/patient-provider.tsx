@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 import { PatientContext } from "@/lib/hooks/use-patient";
-import { useAccountState } from "@/lib/hooks/use-runtime";
+import { useAccount } from "@/lib/hooks/use-runtime";
 import { membershipOf } from "@/lib/store/selectors";
-import { useTheme } from "@/lib/theme/theme";
 
 interface Props {
   id: string;
@@ -12,12 +12,10 @@ interface Props {
 }
 
 export function PatientProvider({ id, missing, children }: Props): ReactNode {
-  const { child } = useTheme();
-  const view = useAccountState(({ views }) => (Object.hasOwn(views, id) ? views[id] : undefined));
-  const userId = useAccountState(({ user }) => user.id);
-  const me = view && membershipOf(view, userId);
-  if (!view || !me) return missing;
-  return (
-    <PatientContext value={{ view, me, manages: me.role === "owner" && !child }}>{children}</PatientContext>
-  );
+  // Follows the store from behind other screens too, so that nothing outlives its patient.
+  const held = useStore(useAccount().store, ({ views, user }) => {
+    const view = Object.hasOwn(views, id) ? views[id] : undefined;
+    return Boolean(view && membershipOf(view, user.id));
+  });
+  return held ? <PatientContext value={id}>{children}</PatientContext> : missing;
 }

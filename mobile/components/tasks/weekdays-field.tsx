@@ -28,11 +28,7 @@ export function WeekdaysField<T extends object>({ form, name, label }: Bound<T>)
               onPress={() => onChange(chosen ? days.filter((each) => each !== day) : [...days, day])}
               style={[styles.option, styles.chips, chosen && styles.chosen]}
             >
-              <OptionFace
-                look="chips"
-                option={{ value: day, label: format.weekday(day, "short") }}
-                chosen={chosen}
-              />
+              <OptionFace look="chips" label={format.weekday(day, "short")} chosen={chosen} />
             </Touchable>
           );
         })}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { themedStyles, useTheme } from "@/lib/theme/theme";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -33,10 +34,11 @@ export function Button({
   const styles = useStyles();
   const { colours } = useTheme();
   const colour = LABEL_COLOURS[kind];
+  const press = useLatestCallback(onPress);
   return (
     <Touchable
       label={name ?? label}
-      onPress={onPress}
+      onPress={press}
       disabled={disabled}
       aria-busy={busy}
       style={[styles.button, styles[kind], grow && styles.grow, disabled && styles.disabled]}

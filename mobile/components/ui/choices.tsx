@@ -1,5 +1,6 @@
-import { useRef, type ReactNode } from "react";
+import { memo, useRef, type ReactNode } from "react";
 import { View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { moveFocusTo } from "@/lib/platform/host";
 import { themedStyles } from "@/lib/theme/theme";
 import { Icon } from "./icon";
@@ -40,7 +41,11 @@ export function Choices<T extends string | number>({
   const radios = useRef<(View | null)[]>([]);
   const chosen = options.findIndex((option) => option.value === value);
 
-  function step(event: KeyPress, from: number): void {
+  const press = useLatestCallback((index: number) => {
+    const option = options[index];
+    if (option) onChange(option.value, "press");
+  });
+  const step = useLatestCallback((event: KeyPress, from: number) => {
     const by = STEPS[event.key];
     if (!by) return;
     event.preventDefault();
@@ -49,51 +54,74 @@ export function Choices<T extends string | number>({
     if (!option || !radio) return;
     onChange(option.value, "arrow");
     moveFocusTo(radio);
-  }
+  });
+  const attach = (index: number, radio: View | null): void => void (radios.current[index] = radio);
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, styles[`${look}Group`]]}>
       {options.map((option, index) => (
-        <Touchable
+        <Radio
           key={option.value}
-          ref={(radio) => void (radios.current[index] = radio)}
-          role="radio"
+          index={index}
           label={option.label}
-          aria-checked={index === chosen}
-          tabIndex={index === Math.max(chosen, 0) ? 0 : -1}
-          disabled={held}
-          onPress={() => onChange(option.value, "press")}
-          onKey={(event) => step(event, index)}
-          style={[
-            styles.option,
-            styles[look],
-            index === chosen && (look === "segments" ? styles.raised : styles.chosen),
-          ]}
-        >
-          <OptionFace look={look} option={option} chosen={index === chosen} />
-        </Touchable>
+          picture={option.picture}
+          look={look}
+          chosen={index === chosen}
+          tabStop={index === Math.max(chosen, 0)}
+          held={held}
+          attach={attach}
+          onPress={press}
+          onKey={step}
+        />
       ))}
     </View>
   );
 }
 
-export function OptionFace<T>({
-  look,
-  option,
-  chosen,
-}: {
+interface FaceProps extends Omit<Option<unknown>, "value"> {
   look: Look;
-  option: Option<T>;
   chosen: boolean;
-}): ReactNode {
+}
+
+interface RadioProps extends FaceProps {
+  index: number;
+  tabStop: boolean;
+  held?: boolean;
+  attach(index: number, radio: View | null): void;
+  onPress(index: number): void;
+  onKey(event: KeyPress, index: number): void;
+}
+
+/** A choice redraws only the radios that it changes. */
+const Radio = memo(function Radio(props: RadioProps): ReactNode {
+  const { index, label, picture, look, chosen, tabStop, held, attach, onPress, onKey } = props;
   const styles = useChoiceStyles();
-  if (look === "boxes" && option.picture) return option.picture;
+  return (
+    <Touchable
+      ref={(radio) => attach(index, radio)}
+      role="radio"
+      label={label}
+      aria-checked={chosen}
+      tabIndex={tabStop ? 0 : -1}
+      disabled={held}
+      onPress={() => onPress(index)}
+      onKey={(event) => onKey(event, index)}
+      style={[styles.option, styles[look], chosen && (look === "segments" ? styles.raised : styles.chosen)]}
+    >
+      <OptionFace look={look} label={label} picture={picture} chosen={chosen} />
+    </Touchable>
+  );
+});
+
+export function OptionFace({ look, label, picture, chosen }: FaceProps): ReactNode {
+  const styles = useChoiceStyles();
+  if (look === "boxes" && picture) return picture;
   return (
     <>
       {look === "answers" && <View style={[styles.dot, chosen && styles.chosenDot]} />}
-      {option.picture ?? (look === "chips" && chosen && <Icon name="check" size={14} />)}
+      {picture ?? (look === "chips" && chosen && <Icon name="check" size={14} />)}
       <Text kind={look === "answers" || look === "boxes" ? "strong" : "label"} centred={look !== "answers"}>
-        {option.label}
+        {label}
       </Text>
     </>
   );

@@ -1,7 +1,9 @@
 import type { Membership } from "@focus/core";
 import { createContext, useContext } from "react";
 import type { PatientCopy } from "../store/patient-copy";
-import { provided } from "./use-runtime";
+import { membershipOf } from "../store/selectors";
+import { useTheme } from "../theme/theme";
+import { provided, useAccount, useAccountState } from "./use-runtime";
 
 export interface PatientScope {
   view: PatientCopy;
@@ -10,6 +12,17 @@ export interface PatientScope {
   manages: boolean;
 }
 
-export const PatientContext = createContext<PatientScope | null>(null);
+/** The id of a patient that the device holds. */
+export const PatientContext = createContext<string | null>(null);
 
-export const usePatient = (): PatientScope => provided(useContext(PatientContext), "PatientContext");
+export function usePatient(): PatientScope {
+  const id = provided(useContext(PatientContext), "PatientContext");
+  const { child } = useTheme();
+  const userId = useAccount().store.getState().user.id;
+  const view = provided(
+    useAccountState(({ views }) => views[id]),
+    "PatientProvider",
+  );
+  const me = provided(membershipOf(view, userId), "PatientProvider");
+  return { view, me, manages: me.role === "owner" && !child };
+}

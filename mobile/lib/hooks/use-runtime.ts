@@ -1,5 +1,6 @@
-import { createContext, useContext } from "react";
-import { useStore } from "zustand";
+import { useIsFocused } from "@react-navigation/native";
+import { createContext, useContext, useSyncExternalStore } from "react";
+import { useStore, type StoreApi } from "zustand";
 import type { Runtime } from "../runtime";
 import type { Account } from "../store/account";
 import type { AccountState } from "../store/account-state";
@@ -8,8 +9,8 @@ import type { DeviceState } from "../store/device";
 export const RuntimeContext = createContext<Runtime | null>(null);
 export const AccountContext = createContext<Account | null>(null);
 
-export function provided<T>(value: T | null, name: string): T {
-  if (value === null) throw new Error(`Used outside ${name}`);
+export function provided<T>(value: T | null | undefined, name: string): T {
+  if (value === null || value === undefined) throw new Error(`Used outside ${name}`);
   return value;
 }
 
@@ -20,6 +21,14 @@ export const useDeviceState = <T>(pick: (state: DeviceState) => T): T =>
 
 export const useAccount = (): Account => provided(useContext(AccountContext), "AccountContext");
 
-export const useAccountState = <T>(pick: (state: AccountState) => T): T => useStore(useAccount().store, pick);
+const notFollowing = (): (() => void) => () => undefined;
 
-export const useNow = (): number => useStore(useRuntime().clock);
+/** A screen that is behind another stops following the store, and catches up when it returns to the front. */
+function useWhileInFront<S, T>(store: Pick<StoreApi<S>, "getState" | "subscribe">, pick: (state: S) => T): T {
+  return useSyncExternalStore(useIsFocused() ? store.subscribe : notFollowing, () => pick(store.getState()));
+}
+
+export const useAccountState = <T>(pick: (state: AccountState) => T): T =>
+  useWhileInFront(useAccount().store, pick);
+
+export const useNow = (): number => useWhileInFront(useRuntime().clock, (now) => now);
