@@ -1,5 +1,4 @@
 import { ITEM_COUNT, WORDINGS } from "@focus/core";
-import { router } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import useLatestCallback from "use-latest-callback";
@@ -14,15 +13,22 @@ import { useLanguage } from "@/lib/language/language";
 import { errorText } from "@/lib/language/messages";
 import { feelChoice, feelSuccess } from "@/lib/platform/haptics";
 import { isScreenReaderOn } from "@/lib/platform/host";
-import { patientHref, recordHref } from "@/lib/routes";
+import { patientHref } from "@/lib/routes";
 import type { Draft } from "@/lib/store/account-state";
 import { themedStyles } from "@/lib/theme/theme";
 import { ItemPage } from "./item-page";
 import { ReviewPage } from "./review-page";
 import { REVIEW, usePages } from "./use-pages";
 
-/** The 18 items and the review. Going back from the first item calls `onLeave`. */
-export function Answering({ first, onLeave }: { first: Draft; onLeave(): void }): ReactNode {
+interface Props {
+  first: Draft;
+  /** Called on going back from the first item. */
+  onLeave(): void;
+  onSubmitted(responseId: string): void;
+}
+
+/** The 18 items and the review. */
+export function Answering({ first, onLeave, onSubmitted }: Props): ReactNode {
   const styles = useStyles();
   const { column } = useScreenStyles();
   const { t, language } = useLanguage();
@@ -61,7 +67,7 @@ export function Answering({ first, onLeave }: { first: Draft; onLeave(): void })
 
   async function submit(): Promise<void> {
     await questionnaires.submit(draft, wording.id);
-    router.replace(recordHref(draft.patientId, "result", draft.id));
+    onSubmitted(draft.id);
     feelSuccess();
   }
 

@@ -6,8 +6,13 @@ import { draftFor, isStale } from "@/lib/store/drafts";
 import { Answering } from "./answering";
 import { StartPage } from "./start-page";
 
-/** With `resume`, a recent draft opens at its first unanswered item and not at the start page. */
-export function QuestionnaireScreen({ resume }: { resume: boolean }): ReactNode {
+interface Props {
+  /** A recent draft opens at its first unanswered item and not at the start page. */
+  resume: boolean;
+  onSubmitted(responseId: string): void;
+}
+
+export function QuestionnaireScreen({ resume, onSubmitted }: Props): ReactNode {
   const { view } = usePatient();
   const { store } = useAccount();
   const { clock } = useRuntime();
@@ -17,7 +22,7 @@ export function QuestionnaireScreen({ resume }: { resume: boolean }): ReactNode 
     return resume && saved && !isStale(saved, clock.getState()) ? saved : null;
   });
   return draft ? (
-    <Answering first={draft} onLeave={() => setDraft(null)} />
+    <Answering first={draft} onLeave={() => setDraft(null)} onSubmitted={onSubmitted} />
   ) : (
     <StartPage onStart={setDraft} />
   );

@@ -1,13 +1,12 @@
 import { itemText, WORDINGS } from "@focus/core";
 import { screen } from "@testing-library/react-native";
-import { router } from "expo-router";
 import { AccessibilityInfo } from "react-native";
 import { QuestionnaireScreen } from "@/components/questionnaire/questionnaire-screen";
 import { en } from "@/lib/language/en";
-import { recordHref } from "@/lib/routes";
 import { openPatient, press, wait } from "./harness";
 
 const wording = WORDINGS.SNAP.en;
+const submitted = jest.fn();
 
 const choose = (answer: number) => press("radio", wording.answers[answer]);
 const expectItem = (number: number) =>
@@ -23,7 +22,7 @@ async function open({ draft = false, screenReader = false, autoAdvance = true } 
   jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(screenReader);
   const app = await openPatient({ draft });
   await app.device.prefer({ autoAdvance });
-  await app.show(<QuestionnaireScreen resume />);
+  await app.show(<QuestionnaireScreen resume onSubmitted={submitted} />);
   if (!draft) await press("button", en.questionnaire.start);
   await settle();
   return { ...app, saved: () => Object.values(app.account.store.getState().drafts)[0]?.answers };
@@ -84,9 +83,9 @@ test("a draft of 11 answers continues at item 12, and submitting it offline open
   }
   await press("button", en.questionnaire.submit);
 
-  const { responses, patient } = view();
+  const { responses } = view();
   expect(responses).toHaveLength(2);
   expect(responses[1]!.answers).toEqual([...Array(11).fill(1), ...Array(7).fill(3)]);
-  expect(router.replace).toHaveBeenCalledWith(recordHref(patient.id, "result", responses[1]!.id));
+  expect(submitted.mock.calls).toEqual([[responses[1]!.id]]);
   expect(saved()).toBeUndefined();
 });
