@@ -1,6 +1,6 @@
 import { occursOn, type CompletionInput } from "@focus/core";
 import type { Rows } from "../db/tables";
-import { ApiError, wasDeleted } from "../errors";
+import { ApiError } from "../errors";
 import { findRecord } from "./records";
 import { addRow, findRows, removeRows } from "./rows";
 import { savePatient, type Scope } from "./scope";
@@ -39,7 +39,7 @@ export async function tick(scope: Scope, input: CompletionInput): Promise<Comple
     return existing;
   }
   const task = await findRecord(scope, "tasks", taskId);
-  if (!task) throw wasDeleted();
+  if (!task) throw new ApiError("deleted", "taskId: The task has been deleted", "taskId");
   const completedAt = notAfter(now, input.completedAt);
   if (occurrenceDate > latestToday(now) || !wasDue(task, occurrenceDate, completedAt)) {
     throw new ApiError("not_due", "occurrenceDate: The task is not due on this day", "occurrenceDate");

@@ -14,9 +14,12 @@ export interface Sync {
   stop(): void;
 }
 
-/** A create whose record was since deleted, or a delete of one that is not there, has nothing left to do. */
-const isMoot = ({ action }: Write, { status }: AppError): boolean =>
-  (action === "create" && status === 410) || (action === "delete" && status === 404);
+/**
+ * A create whose record was since deleted, or a delete of one that is not there, has nothing left to do.
+ * When the error names a field, it is what that field points to that was deleted, and the user is told.
+ */
+const isMoot = ({ action }: Write, { status, body }: AppError): boolean =>
+  (action === "create" && status === 410 && !body.field) || (action === "delete" && status === 404);
 
 export function createSync({ ports, api, disk, store }: AccountContext): Sync {
   /** Writes that the server has. They stay queued until the device's copy shows them. */

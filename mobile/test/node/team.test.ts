@@ -49,6 +49,20 @@ test("a questionnaire between two refused writes arrives, and the others keep th
   expect(helper.view.tasks).toMatchObject([{ title: "Read" }]);
 });
 
+test("an offline tick on a task that was removed meanwhile is kept, with the reason", async () => {
+  const world = await startWorld();
+  const owner = await newOwner(world);
+  const task = await addTask(owner);
+  const helper = await newHelper(world, owner);
+  await owner.account.entries.removeTask(task);
+  await owner.sync();
+  await helper.account.entries.setDone(task, true);
+  await helper.sync();
+
+  expect(helper.state.queue).toMatchObject([{ collection: "completions", refusal: { code: "deleted" } }]);
+  expect(helper.view.patient.pointsBalance).toBe(0);
+});
+
 test("three queued answers survive a 401 and arrive once when the same user signs in", async () => {
   const world = await startWorld();
   const phone = await newOwner(world);
