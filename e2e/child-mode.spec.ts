@@ -50,6 +50,7 @@ test("a restart, the back button and a typed address stay in child mode", async 
 test("five wrong PINs lock the exit for five minutes", async ({ page, server }) => {
   await handOver(page, server);
   await button(page, "Grown-ups").click();
+  await expectAccessible(page);
   for (const left of [4, 3, 2, 1]) {
     await tryPin(page, "0000");
     await expect(text(page, `Wrong PIN. ${left}`)).toBeVisible();

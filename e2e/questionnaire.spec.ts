@@ -31,6 +31,7 @@ test("SNAP all 2 is 2.0 high, and all 1 after it is −1.0", async ({ page, serv
   await tab(page, "Assessments").click();
   await answerAll(page, () => "Just a little");
   await expect(tile(page, "Inattention")).toContainText("−1.0");
+  await expect(page).toHaveURL(/result=/);
   await page.reload();
   for (const name of ["Inattention", "Hyperactivity"])
     await expect(tile(page, name)).toContainText(/1\.0.*typical.*−1\.0/);
@@ -41,13 +42,37 @@ test("SNAP all 2 is 2.0 high, and all 1 after it is −1.0", async ({ page, serv
   await expectAccessible(page);
 });
 
-test("ASRS with items 1-9 at 4 scores 28 and 8", async ({ page, server }) => {
+test("ASRS with items 1-9 at 4 scores 28 and 8, in 21 taps", async ({ page, server }) => {
   await startAsNewUser(page, server, "1990-05-01");
   await page.getByRole("switch", { name: "This is me" }).click();
   await button(page, "Save").click();
+  await expect(button(page, "Answer now")).toBeVisible();
+  await page.evaluate(`window.taps = 0; addEventListener("pointerup", () => taps++, true)`);
   await answerAll(page, (item) => (item <= 9 ? "Very often" : "Never"));
   await expect(tile(page, "Inattention")).toContainText("28/ 36");
   await expect(tile(page, "Hyperactivity")).toContainText("impulsivity8/ 36");
+  expect(await page.evaluate("taps")).toBe(21);
+  await expectAccessible(page);
+  await button(page, "About the questionnaire").click();
+  await expect(text(page, "James Swanson")).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("deleting a result gives its window back, on the screen behind it too", async ({ page, server }) => {
+  const { records } = await openPatient(page, server);
+  await tab(page, "Assessments").click();
+  await expect(text(page, "No results yet")).toBeVisible();
+  await expectAccessible(page);
+  await answerAll(page, () => "Very much");
+  await expect.poll(async () => (await records("responses")).items).toHaveLength(1);
+  await page.goBack();
+  await button(page, /^8 March; Inattention 3\.0 high/).click();
+  await button(page, "Delete result").click();
+  await expectAccessible(page);
+  await button(page, "Delete").click();
+  await expect(text(page, "No results yet")).toBeVisible();
+  await expect(text(page, "This week's questionnaire is open")).toBeVisible();
+  await expect.poll(async () => (await records("responses")).items).toEqual([]);
 });
 
 test("a double tap answers one item, and a reload after 11 continues at 12", async ({ page, server }) => {

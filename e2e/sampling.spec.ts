@@ -39,7 +39,12 @@ test("a programme has 63 prompts; one is answered, and the next expires after 30
   await button(page, "Submit").click();
   await expect(text(page, "1 answered")).toBeVisible();
 
-  await travelTo(page, server, times[1] + 35 * MINUTE);
+  // The page is left open while the second prompt runs out.
+  await travelTo(page, server, times[1] + MINUTE);
+  await expect(button(page, "Check in")).toBeVisible();
+  server.clock.advance(30 * MINUTE);
+  await page.context().clock.fastForward(30 * MINUTE);
+  await expect(button(page, "Check in")).toHaveCount(0);
   await expect(text(page, "1 missed")).toBeVisible();
   await expectAccessible(page);
   await page.goto(`${server.url}/p/${id}/prompt/${prompts[1].id}`);

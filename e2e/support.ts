@@ -51,7 +51,7 @@ export async function account(server, displayName) {
     displayName,
     timeZone: "America/New_York",
   });
-  return { email, call: caller(server, token) };
+  return { email, token, call: caller(server, token) };
 }
 
 export async function signIn(page, server, email) {
@@ -64,14 +64,14 @@ export async function signIn(page, server, email) {
 
 /** Signs in as the owner of one patient and opens Today. `prepare` may add records first. */
 export async function openPatient(page, server, prepare?) {
-  const { email, call } = await account(server, "Ana");
+  const { email, token, call } = await account(server, "Ana");
   const { id } = await call("/patients", { name: "Deniz", birthDate: "2018-05-01" });
   const records = (collection, body?) => call(`/patients/${id}/${collection}`, body);
   await prepare?.(records);
   await signIn(page, server, email);
   await button(page, /^Deniz/).click();
   await expect(tab(page, "Today")).toBeVisible();
-  return { id, records };
+  return { id, token, records };
 }
 
 export const daily = (title, points = 3) => ({

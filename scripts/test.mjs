@@ -1,11 +1,12 @@
 import { build } from "./lib/build.mjs";
 import { chromiumEnv } from "./lib/chromium.mjs";
 import { install } from "./lib/install.mjs";
-import { run, tool } from "./lib/run.mjs";
+import { EXPO_ENV, MOBILE, run, tool } from "./lib/run.mjs";
 
 install();
 run("Lint", [...tool("eslint"), "."]);
 run("Format check", [...tool("prettier"), "--check", "."]);
+run("Route types", [...tool("expo"), "customize", "tsconfig.json"], { cwd: MOBILE, env: EXPO_ENV });
 for (const workspace of ["core", "backend", "mobile"]) {
   run(`Types in ${workspace}`, [...tool("typescript", "tsc"), "-p", workspace]);
 }

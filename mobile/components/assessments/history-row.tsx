@@ -1,19 +1,16 @@
 import { compareSubscale, SUBSCALES } from "@focus/core";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { changeText } from "@/components/result/summary";
-import { useCardStyles } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
 import { Line, Pile } from "@/components/ui/layout";
+import { LinkCard } from "@/components/ui/link-card";
 import { Hint, Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
 import { useLanguage } from "@/lib/language/language";
 import { recordHref } from "@/lib/routes";
 import type { HistoryEntry } from "./history";
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
-  const { card } = useCardStyles();
   const tools = useLanguage();
   const { t, format } = tools;
   const date = format.date(entry.at);
@@ -27,34 +24,28 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
       .join(" ");
     return {
       name: t(`subscaleShort.${subscale}`),
-      figures: change === null ? score : `${score}, ${changeText(tools, change, result.instrument)}`,
+      figures: change === null ? score : `${score} (${changeText(tools, change, result.instrument)})`,
     };
   });
   return (
-    <Touchable
+    <LinkCard
       label={[date, ...lines.map(({ name, figures }) => `${name} ${figures}`)].join("; ")}
       onPress={() => router.push(recordHref(result.patientId, "result", result.id))}
-      style={[card, styles.row]}
     >
-      <View style={styles.text}>
-        <Text kind="strong">{date}</Text>
-        <Line style={styles.figures}>
-          {lines.map(({ name, figures }) => (
-            <Pile key={name} basis={120} gap={0}>
-              <Hint>{name}</Hint>
-              <Text kind="small">{figures}</Text>
-            </Pile>
-          ))}
-        </Line>
-      </View>
-      <Icon name="forward" colour="quiet" />
-    </Touchable>
+      <Text kind="strong">{date}</Text>
+      <Line style={styles.figures}>
+        {lines.map(({ name, figures }) => (
+          <Pile key={name} basis={120} gap={0}>
+            <Hint>{name}</Hint>
+            <Text kind="small">{figures}</Text>
+          </Pile>
+        ))}
+      </Line>
+    </LinkCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", marginTop: 8, padding: 14 },
-  text: { flex: 1, gap: 4 },
   figures: { alignItems: "flex-start" },
-  missed: { marginTop: 8, paddingHorizontal: 15, paddingVertical: 8 },
+  missed: { marginTop: 10, paddingHorizontal: 15, paddingVertical: 8 },
 });

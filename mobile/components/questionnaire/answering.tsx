@@ -1,6 +1,6 @@
 import { ITEM_COUNT, WORDINGS } from "@focus/core";
 import { useEffect, useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { Button } from "@/components/ui/button";
 import { Line, Pile } from "@/components/ui/layout";
@@ -15,10 +15,13 @@ import { feelChoice, feelSuccess } from "@/lib/platform/haptics";
 import { isScreenReaderOn } from "@/lib/platform/host";
 import { patientHref } from "@/lib/routes";
 import type { Draft } from "@/lib/store/account-state";
-import { themedStyles } from "@/lib/theme/theme";
+import { textScale, themedStyles } from "@/lib/theme/theme";
 import { ItemPage } from "./item-page";
 import { ReviewPage } from "./review-page";
 import { REVIEW, usePages } from "./use-pages";
+
+/** In a lower window the item is set smaller and the buttons scroll with it, so that they hide no answer. */
+const ROOMY_FROM = 700;
 
 interface Props {
   first: Draft;
@@ -39,6 +42,7 @@ export function Answering({ first, onLeave, onSubmitted }: Props): ReactNode {
   const [screenReader, setScreenReader] = useState(false);
   const [fromReview, setFromReview] = useState(false);
   const pages = usePages(draft.answers.length);
+  const tight = useWindowDimensions().height < ROOMY_FROM * textScale();
   const submitting = useAction();
   const { index } = pages;
   const wording = WORDINGS[draft.instrument][language];
@@ -76,6 +80,31 @@ export function Answering({ first, onLeave, onSubmitted }: Props): ReactNode {
     number: Math.min(index + 1, ITEM_COUNT),
     total: ITEM_COUNT,
   });
+  const problem = submitting.error ?? saveError;
+  const pinned = index === REVIEW || !tight;
+  const buttons = (
+    <Line gap={12}>
+      <Button grow label={t("questionnaire.back")} onPress={() => turn(index - 1)} />
+      {index === REVIEW ? (
+        <Button
+          key="submit"
+          grow
+          kind="filled"
+          label={t("questionnaire.submit")}
+          disabled={pages.held}
+          onPress={() => submitting.run(submit)}
+        />
+      ) : (
+        <Button
+          grow
+          kind="filled"
+          label={t("questionnaire.next")}
+          disabled={index >= draft.answers.length}
+          onPress={() => turn(fromReview ? REVIEW : index + 1)}
+        />
+      )}
+    </Line>
+  );
   return (
     <Frame title={title}>
       <Header
@@ -110,33 +139,18 @@ export function Answering({ first, onLeave, onSubmitted }: Props): ReactNode {
           position={position}
           answer={draft.answers[index]}
           held={pages.held}
+          tight={tight}
           onChoose={choose}
-        />
+        >
+          {tight && buttons}
+        </ItemPage>
       )}
-      <Pile gap={8} style={[column, styles.edges, styles.footer]}>
-        <Problem text={submitting.error ?? saveError} />
-        <Line gap={12}>
-          <Button grow label={t("questionnaire.back")} onPress={() => turn(index - 1)} />
-          {index === REVIEW ? (
-            <Button
-              key="submit"
-              grow
-              kind="filled"
-              label={t("questionnaire.submit")}
-              disabled={pages.held}
-              onPress={() => submitting.run(submit)}
-            />
-          ) : (
-            <Button
-              grow
-              kind="filled"
-              label={t("questionnaire.next")}
-              disabled={index >= draft.answers.length}
-              onPress={() => turn(fromReview ? REVIEW : index + 1)}
-            />
-          )}
-        </Line>
-      </Pile>
+      {(pinned || problem) && (
+        <Pile gap={8} style={[column, styles.edges, styles.footer]}>
+          <Problem text={problem} />
+          {pinned && buttons}
+        </Pile>
+      )}
     </Frame>
   );
 }

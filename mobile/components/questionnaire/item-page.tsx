@@ -1,6 +1,12 @@
 import { itemText, type Wording } from "@focus/core";
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { StyleSheet, View, type ScrollView, type Text as NativeText } from "react-native";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+  type Text as NativeText,
+} from "react-native";
 import { Choices } from "@/components/ui/choices";
 import { Rise } from "@/components/ui/rise";
 import { Column } from "@/components/ui/screen";
@@ -8,6 +14,11 @@ import { Text } from "@/components/ui/text";
 import { usePatient } from "@/lib/hooks/use-patient";
 import { useLanguage } from "@/lib/language/language";
 import { moveFocusTo } from "@/lib/platform/host";
+import { textScale } from "@/lib/theme/theme";
+import type { TypeStyle } from "@/lib/theme/tokens";
+
+const ROOMY = { text: "question", example: "body" } as const;
+const TIGHT = { text: "heading", example: "small" } as const;
 
 interface Props {
   wording: Wording;
@@ -15,15 +26,30 @@ interface Props {
   position: string;
   answer: number | undefined;
   held: boolean;
+  tight: boolean;
   onChoose(answer: number, how: "press" | "arrow"): void;
+  /** Follows the answers. */
+  children: ReactNode;
 }
 
-export function ItemPage({ wording, index, position, answer, held, onChoose }: Props): ReactNode {
+export function ItemPage({
+  wording,
+  index,
+  position,
+  answer,
+  held,
+  tight,
+  onChoose,
+  children,
+}: Props): ReactNode {
   const { t } = useLanguage();
   const { view, me } = usePatient();
   const heading = useRef<NativeText>(null);
   const scroller = useRef<ScrollView>(null);
-  const [tallest, setTallest] = useState<number | null>(null);
+  const { width } = useWindowDimensions();
+  const kinds = tight ? TIGHT : ROOMY;
+  const [measured, setMeasured] = useState({ layout: "", tallest: 0 });
+  const layout = `${width}/${kinds.text}/${textScale()}`;
   const name = me.isPatient ? undefined : view.patient.name;
   const { text, example } = itemText(wording, index, name);
 
@@ -34,18 +60,28 @@ export function ItemPage({ wording, index, position, answer, held, onChoose }: P
 
   return (
     <Column ref={scroller}>
-      <View style={styles.top}>
+      <View style={[styles.top, tight && styles.tight]}>
         <Text kind="label" colour="quiet">
           {t("questionnaire.period")}
         </Text>
-        <View style={{ minHeight: tallest }}>
+        <View style={{ minHeight: measured.tallest }}>
           <Rise key={index} style={styles.item}>
-            <Text ref={heading} kind="question" level={2} accessibilityHint={position}>
+            <Text ref={heading} kind={kinds.text} level={2} accessibilityHint={position}>
               {text}
             </Text>
-            <Text colour="quiet">{example}</Text>
+            <Text kind={kinds.example} colour="quiet">
+              {example}
+            </Text>
           </Rise>
-          {tallest === null && <Ruler wording={wording} name={name} onMeasure={setTallest} />}
+          {measured.layout !== layout && (
+            <Ruler
+              key={layout}
+              wording={wording}
+              name={name}
+              kinds={kinds}
+              onMeasure={(tallest) => setMeasured({ layout, tallest })}
+            />
+          )}
         </View>
       </View>
       <Choices
@@ -56,6 +92,7 @@ export function ItemPage({ wording, index, position, answer, held, onChoose }: P
         held={held}
         onChange={onChoose}
       />
+      {children}
     </Column>
   );
 }
@@ -64,24 +101,26 @@ export function ItemPage({ wording, index, position, answer, held, onChoose }: P
 function Ruler({
   wording,
   name,
+  kinds,
   onMeasure,
 }: {
   wording: Wording;
   name?: string;
+  kinds: Record<"text" | "example", TypeStyle>;
   onMeasure(height: number): void;
 }): ReactNode {
   return (
     <View
       aria-hidden
       style={styles.ruler}
-      onLayout={({ nativeEvent }) => onMeasure(Math.ceil(nativeEvent.layout.height))}
+      onLayout={({ nativeEvent }) => onMeasure(Math.floor(nativeEvent.layout.height) + 1)}
     >
       {wording.items.map(([label], index) => {
         const { text, example } = itemText(wording, index, name);
         return (
           <View key={label} style={[styles.item, styles.layer]}>
-            <Text kind="question">{text}</Text>
-            <Text>{example}</Text>
+            <Text kind={kinds.text}>{text}</Text>
+            <Text kind={kinds.example}>{example}</Text>
           </View>
         );
       })}
@@ -91,7 +130,8 @@ function Ruler({
 
 const styles = StyleSheet.create({
   top: { flexGrow: 1, justifyContent: "center", gap: 10, paddingTop: 8, paddingHorizontal: 4 },
-  item: { gap: 10 },
+  tight: { gap: 4, paddingTop: 0 },
+  item: { gap: 8 },
   ruler: { position: "absolute", left: 0, right: 0, flexDirection: "row", opacity: 0, pointerEvents: "none" },
   layer: { width: "100%", marginRight: "-100%" },
 });

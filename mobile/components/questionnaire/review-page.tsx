@@ -7,6 +7,7 @@ import { Column } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useLanguage } from "@/lib/language/language";
 import { moveFocusTo } from "@/lib/platform/host";
+import { isCrowded } from "@/lib/theme/theme";
 
 interface Props {
   wording: Wording;
@@ -27,7 +28,7 @@ export function ReviewPage({ wording, answers, held, onChange }: Props): ReactNo
       <Text ref={heading} level={2} colour="quiet">
         {t("questionnaire.reviewHint")}
       </Text>
-      <Card gap={0}>
+      <Card gap={isCrowded() ? 16 : 0}>
         {answers.map((answer, index) => (
           <Row
             key={index}

@@ -1,9 +1,10 @@
 import { LIMITS, rewardInput, type Reward } from "@focus/core";
 import { useState, type ReactNode } from "react";
-import { ChoiceField, TextField, ToggleField } from "@/components/forms/fields";
+import { ToggleField } from "@/components/forms/fields";
 import { NumberField } from "@/components/forms/number-field";
-import { iconOptions, REWARD_ICONS } from "@/components/forms/options";
+import { REWARD_ICONS } from "@/components/forms/options";
 import { Submit } from "@/components/forms/submit";
+import { TitleFields } from "@/components/forms/title-fields";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { Sheet } from "@/components/ui/sheet";
 import { Hint } from "@/components/ui/text";
@@ -33,14 +34,7 @@ export function RewardSheet({ reward, onClose }: { reward?: Reward; onClose(): v
 
   return (
     <Sheet title={t(reward ? "rewards.edit" : "rewards.add")} onClose={onClose}>
-      <TextField form={form} name="title" label={t("field.title")} autoComplete="off" />
-      <ChoiceField
-        form={form}
-        name="icon"
-        look="boxes"
-        label={t("field.icon")}
-        options={iconOptions(t, REWARD_ICONS)}
-      />
+      <TitleFields form={form} icons={REWARD_ICONS} />
       <NumberField
         form={form}
         name="cost"

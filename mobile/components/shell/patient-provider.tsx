@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
-import { useStore } from "zustand";
 import { PatientContext } from "@/lib/hooks/use-patient";
-import { useAccount } from "@/lib/hooks/use-runtime";
+import { useAccountState } from "@/lib/hooks/use-runtime";
 import { membershipOf } from "@/lib/store/selectors";
 
 interface Props {
@@ -12,8 +11,7 @@ interface Props {
 }
 
 export function PatientProvider({ id, missing, children }: Props): ReactNode {
-  // Follows the store from behind other screens too, so that nothing outlives its patient.
-  const held = useStore(useAccount().store, ({ views, user }) => {
+  const held = useAccountState(({ views, user }) => {
     const view = Object.hasOwn(views, id) ? views[id] : undefined;
     return Boolean(view && membershipOf(view, user.id));
   });

@@ -6,7 +6,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useLanguage } from "@/lib/language/language";
-import { textScale, themedStyles, useTheme } from "@/lib/theme/theme";
+import { isCrowded, themedStyles, useTheme } from "@/lib/theme/theme";
 import { COLUMN_WIDTH } from "@/lib/theme/tokens";
 
 type TabName = "today" | "tasks" | "assessments" | "sampling" | "team" | "rewards";
@@ -33,7 +33,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               onPress={() => navigation.navigate(route.name, route.params)}
               style={[styles.tab, selected && styles.selected]}
             >
-              {(child || textScale() < 1.5) && (
+              {(child || !isCrowded()) && (
                 <Icon name={name} colour={selected ? "accent" : "quiet"} size={child ? 34 : 22} />
               )}
               <Text kind={child ? "strong" : "tiny"} colour={selected ? "action" : "quiet"}>

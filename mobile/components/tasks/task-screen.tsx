@@ -1,10 +1,11 @@
 import { LIMITS, localDate, RECURRENCES, taskInput, type Task } from "@focus/core";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { ChoiceField, PickerField, TextField, ToggleField, useField } from "@/components/forms/fields";
+import { ChoiceField, PickerField, ToggleField, useField } from "@/components/forms/fields";
 import { NumberField } from "@/components/forms/number-field";
-import { iconOptions, TASK_ICONS } from "@/components/forms/options";
+import { TASK_ICONS } from "@/components/forms/options";
 import { Submit } from "@/components/forms/submit";
+import { TitleFields } from "@/components/forms/title-fields";
 import { MissingScreen } from "@/components/shell/missing";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -69,14 +70,7 @@ function TaskForm({ task }: { task?: Task }): ReactNode {
   return (
     <Screen title={t(task ? "tasks.edit" : "tasks.add")} back={back}>
       <Card>
-        <TextField form={form} name="title" label={t("field.title")} autoComplete="off" />
-        <ChoiceField
-          form={form}
-          name="icon"
-          look="boxes"
-          label={t("field.icon")}
-          options={iconOptions(t, TASK_ICONS)}
-        />
+        <TitleFields form={form} icons={TASK_ICONS} />
         <ChoiceField
           form={form}
           name="recurrence"

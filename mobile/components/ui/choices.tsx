@@ -153,11 +153,11 @@ export const useChoiceStyles = themedStyles(({ colours, shape }) => ({
   boxes: { flexGrow: 1, flexBasis: "17%" },
   picturesGroup: {},
   pictures: { flexDirection: "column", flexGrow: 1, minWidth: "30%", padding: 8, paddingVertical: 12 },
-  answersGroup: { flexDirection: "column", flexWrap: "nowrap" },
+  answersGroup: { flexDirection: "column", flexWrap: "nowrap", gap: 6 },
   answers: {
     justifyContent: "flex-start",
     gap: 14,
-    minHeight: 58,
+    minHeight: 56,
     paddingHorizontal: 18,
     borderRadius: 14,
     borderColor: colours.hairline,

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { textScale, themedStyles } from "@/lib/theme/theme";
+import { isCrowded, themedStyles } from "@/lib/theme/theme";
 import { Glyph } from "./glyph";
 import { Icon, type IconName } from "./icon";
 import { Line, Pile } from "./layout";
@@ -21,9 +21,6 @@ interface Props extends Pick<TouchableProps, "role" | "aria-checked" | "disabled
   children?: ReactNode;
 }
 
-/** Above this text size, an adult's row gives its picture's room to the words. */
-const CROWDED = 1.5;
-
 /** One entry of a card's list: a tinted picture, its text, and a chevron if it leads somewhere. */
 export function Row({
   title,
@@ -40,7 +37,7 @@ export function Row({
   const picture = icon ? <Icon name={icon} colour="accent" /> : glyph && <Glyph name={glyph} />;
   const content = (
     <>
-      {picture && textScale() < CROWDED && <View style={styles.square}>{picture}</View>}
+      {picture && !isCrowded() && <View style={styles.square}>{picture}</View>}
       <Line style={styles.middle}>
         <Pile basis={90} gap={1}>
           <Text kind="strong">{title}</Text>

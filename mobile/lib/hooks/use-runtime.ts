@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { createContext, useContext, useSyncExternalStore } from "react";
+import { createContext, useCallback, useContext, useSyncExternalStore } from "react";
 import { useStore, type StoreApi } from "zustand";
 import type { Runtime } from "../runtime";
 import type { Account } from "../store/account";
@@ -21,14 +21,28 @@ export const useDeviceState = <T>(pick: (state: DeviceState) => T): T =>
 
 export const useAccount = (): Account => provided(useContext(AccountContext), "AccountContext");
 
-const notFollowing = (): (() => void) => () => undefined;
-
-/** A screen that is behind another stops following the store, and catches up when it returns to the front. */
-function useWhileInFront<S, T>(store: Pick<StoreApi<S>, "getState" | "subscribe">, pick: (state: S) => T): T {
-  return useSyncExternalStore(useIsFocused() ? store.subscribe : notFollowing, () => pick(store.getState()));
+/**
+ * A screen that is behind another stops following the store, and catches up when it returns to the front.
+ * Only a change that `wakes` it reaches it meanwhile.
+ */
+function useWhileInFront<S, T>(
+  store: Pick<StoreApi<S>, "getState" | "subscribe">,
+  pick: (state: S) => T,
+  wakes?: (state: S, before: S) => boolean,
+): T {
+  const inFront = useIsFocused();
+  const subscribe = useCallback(
+    (redraw: () => void) =>
+      store.subscribe((state, before) => (inFront || wakes?.(state, before)) && redraw()),
+    [store, inFront, wakes],
+  );
+  return useSyncExternalStore(subscribe, () => pick(store.getState()));
 }
 
+const losesPatient = ({ views }: AccountState, before: AccountState): boolean =>
+  views !== before.views && Object.keys(before.views).some((id) => !views[id]);
+
 export const useAccountState = <T>(pick: (state: AccountState) => T): T =>
-  useWhileInFront(useAccount().store, pick);
+  useWhileInFront(useAccount().store, pick, losesPatient);
 
 export const useNow = (): number => useWhileInFront(useRuntime().clock, (now) => now);

@@ -163,6 +163,7 @@ export const en = {
     },
   },
   reminders: {
+    channel: "Reminders",
     windowTitle: "Your weekly questions are ready",
     windowBody: "They take a few minutes, and stay open for a day.",
     promptTitle: "A quick check-in",

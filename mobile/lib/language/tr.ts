@@ -166,6 +166,7 @@ export const tr: typeof en = {
     },
   },
   reminders: {
+    channel: "Hatırlatıcılar",
     windowTitle: "Haftalık sorularınız hazır",
     windowBody: "Birkaç dakika sürer ve bir gün açık kalır.",
     promptTitle: "Kısa bir soru",
@@ -270,8 +271,8 @@ export const tr: typeof en = {
     none: "Açık anket aralığı yok",
     done: "Şimdilik tamam",
     next: "Sonraki aralık: {{when}}.",
-    manual: "Haftada bir kez istediğiniz zaman yanıtlayabilirsiniz.",
-    again: "{{date}} gününden itibaren yeniden yanıtlayabilirsiniz.",
+    manual: "Haftada bir kez istediğiniz zaman yanıt verebilirsiniz.",
+    again: "{{date}} gününden itibaren yeniden yanıt verebilirsiniz.",
   },
   subscale: {
     inattention: "Dikkatsizlik",
@@ -283,7 +284,7 @@ export const tr: typeof en = {
   },
   band: {
     typical: "olağan",
-    elevated: "artmış",
+    elevated: "yüksekçe",
     high: "yüksek",
   },
   result: {
@@ -358,7 +359,7 @@ export const tr: typeof en = {
       "Metin ve bir haftalık dönem bu uygulamaya aittir; geçerliliği sınanmamıştır. Türkçesi model çevirisidir.",
     scoresTitle: "Puanlar",
     scores:
-      "SNAP puanı dokuz yanıtın ortalamasıdır (0–3): 1,5'ten itibaren artmış, 2,0'dan itibaren yüksek. ASRS puanı dokuz yanıtın toplamıdır (0–36) ve düzeyi yoktur.",
+      "SNAP puanı dokuz yanıtın ortalamasıdır (0–3): 1,5'ten itibaren yüksekçe, 2,0'dan itibaren yüksek. ASRS puanı dokuz yanıtın toplamıdır (0–36) ve düzeyi yoktur.",
   },
   today: {
     addTasks: "Henüz görev yok. Görevler sekmesinden ekleyin.",

@@ -1,4 +1,5 @@
 import type * as Notifications from "expo-notifications";
+import { languageToolsFor } from "../language/language";
 import type { Notifier, Permission, Scheduled } from "./notifier";
 
 const CHANNEL = "reminders";
@@ -27,7 +28,8 @@ async function load(): Promise<typeof Notifications> {
   });
   // Android shows no permission prompt until a channel exists. On iOS this does nothing.
   await system.setNotificationChannelAsync(CHANNEL, {
-    name: "Reminders",
+    // Shown in the system's settings, so in the system's language.
+    name: languageToolsFor(null).t("reminders.channel"),
     importance: system.AndroidImportance.HIGH,
   });
   return system;

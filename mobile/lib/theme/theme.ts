@@ -23,6 +23,9 @@ export interface Theme {
 /** How much larger than usual the user's text is. */
 export const textScale = (): number => pageTextScale * PixelRatio.getFontScale();
 
+/** With text this large, pictures that only decorate give their room to the words. */
+export const isCrowded = (): boolean => textScale() >= 1.5;
+
 function build(scheme: Scheme, child: boolean): Theme {
   const shape = SHAPES[child ? "child" : "adult"];
   const styles = Object.entries(TYPE).map(([name, { size, line, font }]) => {

@@ -1,7 +1,6 @@
 import { SETTINGS, type Setting } from "@focus/core";
 import type { TFunction } from "i18next";
 import type { Option } from "@/components/ui/choices";
-import { Glyph } from "@/components/ui/glyph";
 
 export const settingOptions = (t: TFunction): Option<Setting>[] =>
   SETTINGS.map((value) => ({ value, label: t(`setting.${value}`) }));
@@ -31,7 +30,4 @@ export const REWARD_ICONS = [
   "moon",
 ] as const;
 
-type GlyphName = (typeof TASK_ICONS)[number] | (typeof REWARD_ICONS)[number];
-
-export const iconOptions = (t: TFunction, names: readonly GlyphName[]): Option<string>[] =>
-  names.map((value) => ({ value, label: t(`icons.${value}`), picture: <Glyph name={value} size={24} /> }));
+export type GlyphName = (typeof TASK_ICONS)[number] | (typeof REWARD_ICONS)[number];
