@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>%WEB_TITLE%</title>
+    <script src="/warm-up.js" async></script>
     <style>
       html {
         color-scheme: light dark;
