@@ -75,6 +75,25 @@ test("deleting a result gives its window back, on the screen behind it too", asy
   await expect.poll(async () => (await records("responses")).items).toEqual([]);
 });
 
+test("an answer that is changed from the review counts in the result", async ({ page, server }) => {
+  await openPatient(page, server);
+  await button(page, "Answer now").click();
+  await button(page, "Start").click();
+  await answerItems(page, () => "Not at all");
+  await button(page, /: Not at all$/)
+    .first()
+    .click();
+  await radio(page, "Very much").click();
+  await button(page, "Next").click();
+  await expect(button(page, "Submit")).toBeEnabled();
+  await expect(tile(page, "Inattention")).toHaveCount(0);
+  await button(page, "Submit").click();
+  await expect(tile(page, "Inattention")).toContainText("0.33");
+  await expect(tile(page, "Hyperactivity")).toContainText(/0\.0.*typical/);
+  await expect(page.getByRole("heading", { name: "Result" })).toBeFocused();
+  await expect(page).toHaveTitle(/^Result/);
+});
+
 test("a double tap answers one item, and a reload after 11 continues at 12", async ({ page, server }) => {
   await openPatient(page, server);
   await button(page, "Answer now").click();

@@ -34,14 +34,14 @@ export function AcrossSettings({ latest }: { latest: readonly AssessmentResponse
   );
   const differences = comparable.flatMap((results) => {
     const wording = WORDINGS[results[0]?.instrument ?? "SNAP"][language];
+    const who = results.map(
+      ({ respondentId, setting }) => `${nameOf(respondentId)} (${t(`setting.${setting}`)})`,
+    );
     return itemsFarApart(results).map((index) => ({
       key: `${wording.id}/${index}`,
       title: itemLabel(wording, index),
       detail: results
-        .map(
-          ({ respondentId, setting, answers }) =>
-            `${nameOf(respondentId)} (${t(`setting.${setting}`)}): ${wording.answers[answers[index] ?? 0]}`,
-        )
+        .map(({ answers }, at) => `${who[at]}: ${wording.answers[answers[index] ?? 0]}`)
         .join("\n"),
     }));
   });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { WindowCard } from "@/components/questionnaire/window-card";
 import { ReminderNotice } from "@/components/shell/reminder-notice";
@@ -25,6 +25,8 @@ export function AssessmentsScreen(): ReactNode {
   const { view, me } = usePatient();
   const nameOf = useMemberName();
   const [chosen, setChosen] = useState<string | null>(null);
+  // The chart is painted first; what lies below it follows.
+  const whole = useDeferredValue(true, false);
   const missed = missedWindows(view.schedules, view.responses, useNow());
   const all = listSeries(view.responses, missed, view.patient.instrument, me.userId);
   const series = all.find(({ key }) => key === chosen) ?? all[0];
@@ -39,13 +41,15 @@ export function AssessmentsScreen(): ReactNode {
       {series ? (
         <>
           <TrendCard all={all} series={series} onChoose={setChosen} />
-          {latest.length > 1 && <AcrossSettings latest={latest} />}
-          <Pile gap={0}>
-            <Text kind="heading" level={2}>
-              {t("assessments.history")}
-            </Text>
-            <Hint>{`${nameOf(series.respondentId)} · ${series.instrument}`}</Hint>
-          </Pile>
+          {whole && latest.length > 1 && <AcrossSettings latest={latest} />}
+          {whole && (
+            <Pile gap={0}>
+              <Text kind="heading" level={2}>
+                {t("assessments.history")}
+              </Text>
+              <Hint>{`${nameOf(series.respondentId)} · ${series.instrument}`}</Hint>
+            </Pile>
+          )}
         </>
       ) : (
         view.cursor !== null && (
@@ -58,7 +62,7 @@ export function AssessmentsScreen(): ReactNode {
   return (
     <Frame title={t("tabs.assessments")} aboveTabs>
       <FlatList
-        data={series ? historyOf(series, missed) : []}
+        data={whole && series ? historyOf(series, missed) : []}
         renderItem={renderEntry}
         ListHeaderComponent={header}
         initialNumToRender={4}

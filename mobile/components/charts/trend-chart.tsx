@@ -8,16 +8,19 @@ import {
 } from "@focus/core";
 import { scaleLinear } from "d3-scale";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
 import { Line } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { textScale, useTheme } from "@/lib/theme/theme";
+import { COLUMN_WIDTH } from "@/lib/theme/tokens";
 import { bandGround, GRID_DASH, SUBSCALE_COLOURS } from "./marks";
 
 const HEIGHT = 200;
 const INSET = 10;
 const REACH = 22;
+/** About what the page, the card and the score axis take of the width. */
+const MARGINS = 88;
 
 interface Props {
   label: string;
@@ -38,7 +41,10 @@ const MARKS: Record<Subscale, (x: number, y: number, r: number) => string> = {
 
 export function TrendChart({ label, instrument, results, from, to, formatTime, onOpen }: Props): ReactNode {
   const { colours } = useTheme();
-  const [width, setWidth] = useState(0);
+  const [measured, setMeasured] = useState(0);
+  // Drawn at once on a guess, stretched to fit, and again when the width is known.
+  const guess = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - MARGINS;
+  const width = measured || guess;
   const { maxScore, bands } = INSTRUMENTS[instrument];
   const x = scaleLinear([from, to], [INSET, width - INSET]);
   const y = scaleLinear([0, maxScore], [HEIGHT - INSET, INSET]);
@@ -73,7 +79,7 @@ export function TrendChart({ label, instrument, results, from, to, formatTime, o
           </Text>
         ))}
       </View>
-      <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View style={styles.plot} onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}>
         <View
           testID="trend-plot"
           style={styles.surface}
@@ -81,52 +87,50 @@ export function TrendChart({ label, instrument, results, from, to, formatTime, o
           onStartShouldSetResponder={() => true}
           onResponderRelease={({ nativeEvent }) => openNearest(nativeEvent.locationX)}
         >
-          {width > 0 && (
-            <Svg width={width} height={HEIGHT}>
-              {bands.map(({ band, from: lowest }) => (
-                <Rect
-                  key={band}
-                  x={0}
-                  y={INSET}
-                  width={width}
-                  height={y(lowest) - INSET}
-                  fill={colours[bandGround(band)]}
-                />
-              ))}
-              <Path
-                d={levels.map((level) => `M0 ${y(level)}H${width}`).join("")}
-                stroke={colours.outline}
-                strokeOpacity={0.5}
-                strokeDasharray={GRID_DASH}
+          <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`} preserveAspectRatio="none">
+            {bands.map(({ band, from: lowest }) => (
+              <Rect
+                key={band}
+                x={0}
+                y={INSET}
+                width={width}
+                height={y(lowest) - INSET}
+                fill={colours[bandGround(band)]}
               />
-              {SUBSCALES.flatMap((subscale) => {
-                const spots = points.map(
-                  ({ result, at }) => [at, y(scoreSubscale(result, subscale).shown)] as const,
-                );
-                if (spots.length === 0) return [];
-                const colour = colours[SUBSCALE_COLOURS[subscale]];
-                // Squares are hollow, so that a circle with the same score shows through.
-                const fill = subscale === "inattention" ? colour : "none";
-                return [
-                  <Path
-                    key={subscale}
-                    d={`M${spots.join("L")}`}
-                    fill="none"
-                    stroke={colour}
-                    strokeWidth={room < 4 ? 1.25 : 2.5}
-                    strokeLinejoin="round"
-                  />,
-                  <Path
-                    key={`${subscale} marks`}
-                    d={spots.map(([at, level]) => MARKS[subscale](at, level, radius)).join("")}
-                    fill={fill}
-                    stroke={colour}
-                    strokeWidth={radius / 2}
-                  />,
-                ];
-              })}
-            </Svg>
-          )}
+            ))}
+            <Path
+              d={levels.map((level) => `M0 ${y(level)}H${width}`).join("")}
+              stroke={colours.outline}
+              strokeOpacity={0.5}
+              strokeDasharray={GRID_DASH}
+            />
+            {SUBSCALES.flatMap((subscale) => {
+              const spots = points.map(
+                ({ result, at }) => [at, y(scoreSubscale(result, subscale).shown)] as const,
+              );
+              if (spots.length === 0) return [];
+              const colour = colours[SUBSCALE_COLOURS[subscale]];
+              // Squares are hollow, so that a circle with the same score shows through.
+              const fill = subscale === "inattention" ? colour : "none";
+              return [
+                <Path
+                  key={subscale}
+                  d={`M${spots.join("L")}`}
+                  fill="none"
+                  stroke={colour}
+                  strokeWidth={room < 4 ? 1.25 : 2.5}
+                  strokeLinejoin="round"
+                />,
+                <Path
+                  key={`${subscale} marks`}
+                  d={spots.map(([at, level]) => MARKS[subscale](at, level, radius)).join("")}
+                  fill={fill}
+                  stroke={colour}
+                  strokeWidth={radius / 2}
+                />,
+              ];
+            })}
+          </Svg>
         </View>
         <Line spread>
           {times.map((time) => (

@@ -1,4 +1,4 @@
-import { ITEM_COUNT, WORDINGS } from "@focus/core";
+import { ITEM_COUNT, WORDINGS, type AssessmentResponse } from "@focus/core";
 import { useEffect, useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
@@ -27,11 +27,13 @@ interface Props {
   first: Draft;
   /** Called on going back from the first item. */
   onLeave(): void;
+  /** Called with the response that the reviewed answers would make. */
+  onReview(response: AssessmentResponse): void;
   onSubmitted(responseId: string): void;
 }
 
 /** The 18 items and the review. */
-export function Answering({ first, onLeave, onSubmitted }: Props): ReactNode {
+export function Answering({ first, onLeave, onReview, onSubmitted }: Props): ReactNode {
   const styles = useStyles();
   const { column } = useScreenStyles();
   const { t, language } = useLanguage();
@@ -48,6 +50,9 @@ export function Answering({ first, onLeave, onSubmitted }: Props): ReactNode {
   const wording = WORDINGS[draft.instrument][language];
 
   useEffect(() => void isScreenReaderOn().then(setScreenReader), [index]);
+  useEffect(() => {
+    if (index === REVIEW) onReview(questionnaires.responseOf(draft, wording.id));
+  }, [index, draft, wording, questionnaires, onReview]);
 
   function choose(answer: number, how: "press" | "arrow"): void {
     const next = { ...draft, answers: Object.assign([...draft.answers], { [index]: answer }) };

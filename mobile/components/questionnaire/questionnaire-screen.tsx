@@ -1,4 +1,6 @@
-import { useState, type ReactNode } from "react";
+import type { AssessmentResponse } from "@focus/core";
+import { Activity, useState, type ReactNode } from "react";
+import { ResultScreen } from "@/components/result/result-screen";
 import { usePatient } from "@/lib/hooks/use-patient";
 import { useAccount, useRuntime } from "@/lib/hooks/use-runtime";
 import type { Draft } from "@/lib/store/account-state";
@@ -21,9 +23,26 @@ export function QuestionnaireScreen({ resume, onSubmitted }: Props): ReactNode {
     const saved = draftFor(store.getState().drafts, view, clock.getState());
     return resume && saved && !isStale(saved, clock.getState()) ? saved : null;
   });
-  return draft ? (
-    <Answering first={draft} onLeave={() => setDraft(null)} onSubmitted={onSubmitted} />
-  ) : (
-    <StartPage onStart={setDraft} />
+  const [preview, setPreview] = useState<AssessmentResponse>();
+  const [submitted, setSubmitted] = useState(false);
+
+  function finish(id: string): void {
+    setSubmitted(true);
+    onSubmitted(id);
+  }
+
+  if (!draft) return <StartPage onStart={setDraft} />;
+  return (
+    <>
+      {!submitted && (
+        <Answering first={draft} onLeave={() => setDraft(null)} onReview={setPreview} onSubmitted={finish} />
+      )}
+      {/* Drawn out of sight during the review, so that Submit only has to show it. */}
+      {(preview || submitted) && (
+        <Activity mode={submitted ? "visible" : "hidden"}>
+          <ResultScreen responseId={draft.id} preview={submitted ? undefined : preview} />
+        </Activity>
+      )}
+    </>
   );
 }

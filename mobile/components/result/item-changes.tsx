@@ -1,4 +1,4 @@
-import { ITEM_COUNT, itemLabel, movedItems, WORDINGS, type AssessmentResponse } from "@focus/core";
+import { ITEM_COUNT, itemLabel, movedItems, WORDINGS, type Answered } from "@focus/core";
 import { useState, type ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -7,13 +7,7 @@ import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { useLanguage } from "@/lib/language/language";
 
-export function ItemChanges({
-  response,
-  previous,
-}: {
-  response: AssessmentResponse;
-  previous?: AssessmentResponse;
-}): ReactNode {
+export function ItemChanges({ response, previous }: { response: Answered; previous?: Answered }): ReactNode {
   const { t, language } = useLanguage();
   const [showAll, setShowAll] = useState(false);
   const wording = WORDINGS[response.instrument][language];

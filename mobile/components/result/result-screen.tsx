@@ -1,6 +1,6 @@
 import { compareSubscale, previousOf, SUBSCALES, type AssessmentResponse } from "@focus/core";
 import { router } from "expo-router";
-import { useDeferredValue, type ReactNode } from "react";
+import { useDeferredValue, useMemo, type ReactNode } from "react";
 import { MissingScreen } from "@/components/shell/missing";
 import { ReminderNotice } from "@/components/shell/reminder-notice";
 import { SyncMark } from "@/components/shell/sync-mark";
@@ -20,10 +20,16 @@ import { Scales } from "./scales";
 import { ScoreTiles } from "./score-tiles";
 import { summaryOf } from "./summary";
 
-export function ResultScreen({ responseId }: { responseId: string }): ReactNode {
+interface Props {
+  responseId: string;
+  /** Stands for the response until it is submitted. */
+  preview?: AssessmentResponse;
+}
+
+export function ResultScreen({ responseId, preview }: Props): ReactNode {
   const { t } = useLanguage();
   const { view } = usePatient();
-  const response = view.responses.find(({ id }) => id === responseId);
+  const response = preview ?? view.responses.find(({ id }) => id === responseId);
   if (response) return <Result response={response} />;
   return (
     <MissingScreen
@@ -46,13 +52,19 @@ function Result({ response }: { response: AssessmentResponse }): ReactNode {
   const own = response.respondentId === me.userId;
   const previous = previousOf(response, view.responses);
   const historyPending = !previous && view.cursor === null;
-  const comparisons = SUBSCALES.map((subscale) => compareSubscale(response, previous, subscale));
+  // Submitting and syncing replace the record. While its answers stay, the scores are not drawn again.
+  const { instrument, answers } = response;
+  const answered = useMemo(() => ({ instrument, answers }), [instrument, answers]);
+  const comparisons = useMemo(
+    () => SUBSCALES.map((subscale) => compareSubscale(answered, previous, subscale)),
+    [answered, previous],
+  );
   const previousDate = previous ? format.date(previous.submittedAt) : null;
   const facts = [
     format.date(response.submittedAt),
     nameOf(response.respondentId),
     t(`setting.${response.setting}`),
-    response.instrument,
+    instrument,
   ];
 
   async function remove(): Promise<void> {
@@ -66,7 +78,7 @@ function Result({ response }: { response: AssessmentResponse }): ReactNode {
         <Text kind="strong">{view.patient.name}</Text>
         <Hint>{facts.join(" · ")}</Hint>
       </Pile>
-      <ScoreTiles instrument={response.instrument} comparisons={comparisons} previousDate={previousDate} />
+      <ScoreTiles instrument={instrument} comparisons={comparisons} previousDate={previousDate} />
       <Notice
         tone="amber"
         icon="info"
@@ -83,8 +95,8 @@ function Result({ response }: { response: AssessmentResponse }): ReactNode {
       <Hint>{t("result.caution")}</Hint>
       {whole && (
         <>
-          <Scales instrument={response.instrument} comparisons={comparisons} previousDate={previousDate} />
-          <ItemChanges response={response} previous={previous} />
+          <Scales instrument={instrument} comparisons={comparisons} previousDate={previousDate} />
+          <ItemChanges response={answered} previous={previous} />
           {own && me.answersWeekly && <ReminderNotice askOnly />}
           <Button kind="filled" label={t("common.done")} onPress={() => goBack(back)} />
           <Line spread>

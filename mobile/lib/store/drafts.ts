@@ -29,6 +29,8 @@ export interface Questionnaires {
   /** A new draft. It replaces the stored one with its first answer. */
   begin(view: PatientCopy, setting: Setting): Draft;
   save(draft: Draft): Promise<void>;
+  /** The response that a complete draft would make now. */
+  responseOf(draft: Draft, wording: string): AssessmentResponse;
   submit(draft: Draft, wording: string): Promise<void>;
   removeResult(response: AssessmentResponse): Promise<void>;
 }
@@ -38,7 +40,16 @@ export function createQuestionnaires({ ports, disk, store }: AccountContext, que
   const openWindowId = (view: PatientCopy): string | null =>
     availabilityOf(respondentId, view, ports.now()).open?.id ?? null;
 
+  const responseOf: Questionnaires["responseOf"] = ({ startedAt: _, ...draft }, wording) => ({
+    ...draft,
+    ...scoreResponse(draft),
+    wording,
+    respondentId,
+    submittedAt: toInstant(ports.now()),
+  });
+
   return {
+    responseOf,
     begin: (view, setting) => ({
       id: newId(ports),
       patientId: view.patient.id,
@@ -55,20 +66,14 @@ export function createQuestionnaires({ ports, disk, store }: AccountContext, que
       store.update({ drafts: { ...store.getState().drafts, [key]: draft } });
     },
 
-    async submit({ id, patientId, instrument, answers, setting, scheduleId: begunIn }, wording) {
+    async submit(draft, wording) {
+      const { id, patientId, instrument, answers, setting, scheduleId: begunIn } = draft;
       const view = store.getState().views[patientId];
       if (view && !view.responses.some((response) => response.id === id)) {
         const stillWaiting = begunIn && !view.responses.some(({ scheduleId }) => scheduleId === begunIn);
         const scheduleId = stillWaiting ? begunIn : openWindowId(view);
-        const fields = {
-          instrument,
-          answers,
-          setting,
-          wording,
-          scheduleId,
-          submittedAt: toInstant(ports.now()),
-        };
-        const record = { ...fields, ...scoreResponse(fields), id, patientId, respondentId };
+        const record = { ...responseOf(draft, wording), scheduleId };
+        const fields = { instrument, answers, setting, wording, scheduleId, submittedAt: record.submittedAt };
         await queue.add({ collection: "responses", action: "create", record, fields });
       }
       const key = draftKey(patientId, instrument);

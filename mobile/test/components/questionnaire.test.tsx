@@ -81,7 +81,9 @@ test("a draft of 11 answers continues at item 12, and submitting it offline open
     await choose(3);
     await settle();
   }
+  expect(screen.queryByRole("heading", { name: en.result.title })).toBeNull();
   await press("button", en.questionnaire.submit);
+  expect(screen.getByRole("heading", { name: en.result.title })).toBeOnTheScreen();
 
   const { responses } = view();
   expect(responses).toHaveLength(2);

@@ -5,19 +5,19 @@ import { ResultScreen } from "@/components/result/result-screen";
 
 type Params = { resume?: string; result?: string };
 
-/** The result takes the questionnaire's place without waiting for the router. The address follows, for a reload. */
+/** The questionnaire shows its result without waiting for the router. The address follows, for a reload. */
 export default function Route(): ReactNode {
   const navigation = useNavigation<{ setParams(params: Params): void }>();
-  const params = useLocalSearchParams<Params>();
-  const [result, setResult] = useState(params.result);
-  const painted = useDeferredValue(result);
+  const [opened] = useState(useLocalSearchParams<Params>());
+  const [submitted, setSubmitted] = useState<string>();
+  const result = useDeferredValue(submitted);
   useEffect(() => {
-    if (painted) navigation.setParams({ result: painted, resume: undefined });
-  }, [navigation, painted]);
+    if (result) navigation.setParams({ result, resume: undefined });
+  }, [navigation, result]);
 
-  return result ? (
-    <ResultScreen responseId={result} />
+  return opened.result ? (
+    <ResultScreen responseId={opened.result} />
   ) : (
-    <QuestionnaireScreen resume={Boolean(params.resume)} onSubmitted={setResult} />
+    <QuestionnaireScreen resume={Boolean(opened.resume)} onSubmitted={setSubmitted} />
   );
 }
