@@ -30,7 +30,7 @@ export function ResultScreen({ responseId, preview }: Props): ReactNode {
   const { t } = useLanguage();
   const { view } = usePatient();
   const response = preview ?? view.responses.find(({ id }) => id === responseId);
-  if (response) return <Result response={response} />;
+  if (response) return <Result response={response} hidden={Boolean(preview)} />;
   return (
     <MissingScreen
       title={t("result.title")}
@@ -40,14 +40,14 @@ export function ResultScreen({ responseId, preview }: Props): ReactNode {
   );
 }
 
-function Result({ response }: { response: AssessmentResponse }): ReactNode {
+function Result({ response, hidden }: { response: AssessmentResponse; hidden: boolean }): ReactNode {
   const tools = useLanguage();
   const { t, format } = tools;
   const { view, me, manages } = usePatient();
   const { questionnaires } = useAccount();
   const nameOf = useMemberName();
   // The scores are painted first; what lies below them follows a frame later.
-  const whole = useDeferredValue(true, false);
+  const whole = useDeferredValue(!hidden, false);
   const back = patientHref(view.patient.id, "assessments");
   const own = response.respondentId === me.userId;
   const previous = previousOf(response, view.responses);
