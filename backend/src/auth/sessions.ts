@@ -1,4 +1,6 @@
 import { toInstant, type Session } from "@focus/core";
+import { sql } from "kysely";
+import { firstRow } from "../db/first-row";
 import type { Db, UserRow } from "../db/tables";
 import { signedOut } from "../errors";
 import { presentUser } from "../services/users";
@@ -23,13 +25,11 @@ export async function startSession(db: Db, user: UserRow, now: number, byMail = 
 export async function authenticate(db: Db, authorization: string | undefined): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(authorization ?? "")?.[1];
   if (!token) throw signedOut();
-  const caller = await db
-    .selectFrom("sessions")
-    .innerJoin("users", "users.id", "sessions.userId")
-    .selectAll("users")
-    .select(["tokenHash", "byMail", "sessions.createdAt as signedInAt"])
-    .where("tokenHash", "=", digest(token))
-    .executeTakeFirst();
+  const caller = await firstRow(
+    db,
+    sql<Caller>`select users.*, "tokenHash", "byMail", sessions."createdAt" as "signedInAt"
+      from sessions join users on users.id = "userId" where "tokenHash" = ${digest(token)}`,
+  );
   if (!caller) throw signedOut();
   return caller;
 }

@@ -1,7 +1,9 @@
 /** What creating, updating and deleting mean in every collection: rights, repeats and deleted ids. */
 import type { Collection } from "@focus/core";
-import { anyTable } from "../db/bulk";
-import type { Rows } from "../db/tables";
+import { sql } from "kysely";
+import type { AnyRow } from "../db/bulk";
+import { firstRow } from "../db/first-row";
+import type { MarkerRow, Rows } from "../db/tables";
 import { idTaken, notFound, wasDeleted } from "../errors";
 import { mayRepeatCreate, readsMarker, requireRight, requireRole } from "./access";
 import { selectReadable } from "./reading";
@@ -15,15 +17,11 @@ export type Update<C extends Collection, Patch> = (
 ) => Promise<Rows[C]>;
 export type Remove<C extends Collection> = (scope: Scope, row: Rows[C]) => Promise<void>;
 
-const markersOf = ({ db, patient }: Scope, collection: Collection, id: string) =>
-  db
-    .selectFrom("markers")
-    .selectAll()
-    .where("patientId", "=", patient.id)
-    .where("collection", "=", collection)
-    .where("id", "=", id)
-    .where("audience", "!=", "withdrawn")
-    .execute();
+async function markersOf({ db, patient }: Scope, collection: Collection, id: string): Promise<MarkerRow[]> {
+  const { rows } = await sql<MarkerRow>`select * from markers where "patientId" = ${patient.id}
+    and collection = ${collection} and id = ${id} and audience != 'withdrawn'`.execute(db);
+  return rows;
+}
 
 /** Gives nothing for a deleted record. One that the member may not read is not found. */
 export async function findRecord<C extends Collection>(
@@ -43,11 +41,7 @@ async function findRepeat<C extends Collection>(
   collection: C,
   id: string,
 ): Promise<Rows[C] | undefined> {
-  const row = await anyTable(scope.db)
-    .selectFrom(collection as string)
-    .selectAll()
-    .where("id", "=", id)
-    .executeTakeFirst();
+  const row = await firstRow(scope.db, sql<AnyRow>`select * from ${sql.id(collection)} where id = ${id}`);
   if (row) {
     if (row.patientId !== scope.patient.id || !mayRepeatCreate(scope.member, collection, row))
       throw idTaken();

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import type { Context } from "../context";
+import { firstRow } from "../db/first-row";
 import type { Db, Member, PatientRow } from "../db/tables";
 import { notFound } from "../errors";
 
@@ -22,12 +23,10 @@ export interface Scope extends View, PatientLock {}
 
 /** Everyone but a member is told that the patient does not exist. */
 export async function requireMember(db: Db, userId: string, patientId: string): Promise<Member> {
-  const member = await db
-    .selectFrom("memberships")
-    .selectAll()
-    .where("userId", "=", userId)
-    .where("patientId", "=", patientId)
-    .executeTakeFirst();
+  const member = await firstRow(
+    db,
+    sql<Member>`select * from memberships where "userId" = ${userId} and "patientId" = ${patientId}`,
+  );
   if (!member) throw notFound();
   return member;
 }
@@ -47,12 +46,10 @@ export const viewPatient = async (
  * processes: checks hold until the commit, and revisions commit in order, which sync relies on.
  */
 export async function lockPatient(context: Context, db: Db, id: string): Promise<PatientLock | undefined> {
-  const patient = await db
-    .updateTable("patients")
-    .set({ rev: sql`rev + 1` })
-    .where("id", "=", id)
-    .returningAll()
-    .executeTakeFirst();
+  const patient = await firstRow(
+    db,
+    sql<PatientRow>`update patients set rev = rev + 1 where id = ${id} returning *`,
+  );
   return patient && { db, patient, now: context.clock(), random: context.random };
 }
 
